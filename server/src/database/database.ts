@@ -1,0 +1,55 @@
+import { fileURLToPath } from "node:url";
+
+import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import { migrate } from "drizzle-orm/node-postgres/migrator";
+import { Client, Pool } from "pg";
+import type { Logger } from "pino";
+
+export type Database = NodePgDatabase & { $client: Pool };
+export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export function openDatabase(databaseUrl: string, logger?: Logger): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // An "error" event without a listener ends the process. The pool emits it for idle
+  // connections; a connection that a transaction holds emits it itself.
+  const logConnectionError = (error: Error): void =>
+    logger?.warn({ err: error }, "Database connection lost");
+  pool.on("error", logConnectionError);
+  pool.on("connect", (client) => client.on("error", logConnectionError));
+  return drizzle(pool, { casing: "snake_case" });
+}
+
+export async function closeDatabase(database: Database): Promise<void> {
+  await database.$client.end();
+}
+
+/** Applies pending migrations. An advisory lock serializes instances that start together. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  await withConnection(databaseUrl, async (client) => {
+    await client.query("SELECT pg_advisory_lock(hashtext('migrations'))");
+    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+  });
+}
+
+/** Runs `callback` on a connection of its own, whose advisory locks end with it. */
+export async function withConnection<Result>(
+  databaseUrl: string,
+  callback: (client: Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
