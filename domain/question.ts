@@ -1,0 +1,27 @@
+import type { Pronunciation } from "./content";
+import type { ReviewMode } from "./learner";
+
+export const OPTION_COUNT = 4;
+
+export type QuestionType = "meaning" | "reading" | "typedReading" | "meaningToWord" | "listening";
+
+/** Japanese text needs its own font, whatever the interface locale. */
+export type QuestionText = { text: string; isJapanese: boolean };
+
+export type QuestionOption = QuestionText & {
+  isCorrect: boolean;
+  /** The real word behind the option, shown when it is chosen by mistake. */
+  source?: { spelling: string; meaning: string };
+};
+
+export type Question = {
+  wordId: string;
+  type: QuestionType;
+  mode: ReviewMode;
+  /** For a question with `pronunciation`, the text form that replaces the audio. */
+  prompt: QuestionText;
+  pronunciation?: Pronunciation;
+  /** Empty for a question with `acceptedForms`, whose answer is typed. */
+  options: QuestionOption[];
+  acceptedForms?: string[];
+};

@@ -1,0 +1,71 @@
+import type { WordProgress } from "./learner";
+
+const WRONG_COUNT_TO_REPEAT_CARD = 6;
+/** The steps between "I know this" and its question: two cards with their questions. */
+const KNOWN_CLAIM_DELAY_STEPS = 4;
+
+export type ActivityKind = "lesson" | "review" | "verification";
+export type Activity = { kind: ActivityKind; wordIds: string[] };
+
+export const ROUND_SIZES: Record<ActivityKind, number> = {
+  lesson: 10,
+  review: 20,
+  verification: 15,
+};
+
+export type SessionStep = { type: "card" | "question"; wordId: string; isClaimedKnown?: boolean };
+
+/** What one answer did. A stage of 0 means that the word is unstarted. */
+export type AnswerOutcome = {
+  wordId: string;
+  isCorrect: boolean;
+  previousStage: number;
+  stage: number;
+};
+
+function createCardSteps(wordId: string): SessionStep[] {
+  return [
+    { type: "card", wordId },
+    { type: "question", wordId },
+  ];
+}
+
+/** A lesson shows each word's card before its question. So does a review of an often failed word. */
+export function createSteps(
+  { kind, wordIds }: Activity,
+  getProgress: (wordId: string) => WordProgress | undefined
+): SessionStep[] {
+  return wordIds.flatMap((wordId) => {
+    const needsCard =
+      kind === "lesson" || (getProgress(wordId)?.wrongCount ?? 0) >= WRONG_COUNT_TO_REPEAT_CARD;
+    return needsCard ? createCardSteps(wordId) : [{ type: "question", wordId }];
+  });
+}
+
+/**
+ * Returns the steps that remain after "I know this" on the card that starts `steps`. The word's
+ * question moves behind other cards, so it tests memory rather than the card just seen. When no
+ * card is left, `reserveWordId` supplies one; without it the claim cannot be tested.
+ */
+export function deferKnownWord(
+  steps: SessionStep[],
+  reserveWordId: string | undefined
+): SessionStep[] | undefined {
+  const [, question, ...laterSteps] = steps;
+  if (!laterSteps.some((step) => step.type === "card")) {
+    if (reserveWordId === undefined) {
+      return undefined;
+    }
+    laterSteps.push(...createCardSteps(reserveWordId));
+  }
+  // A card and its own question stay adjacent.
+  const splitsPair = laterSteps[KNOWN_CLAIM_DELAY_STEPS - 1]?.type === "card";
+  const index = KNOWN_CLAIM_DELAY_STEPS + (splitsPair ? 1 : 0);
+  return (
+    question && [
+      ...laterSteps.slice(0, index),
+      { ...question, isClaimedKnown: true },
+      ...laterSteps.slice(index),
+    ]
+  );
+}
