@@ -1,14 +1,16 @@
 import { randomBytes } from "node:crypto";
 
-import { escapeIdentifier } from "pg";
+import { DatabaseError, escapeIdentifier } from "pg";
 
+import { parseDatabaseUrl } from "../src/config.ts";
 import { migrateDatabase, withConnection } from "../src/database/database.ts";
 import { loadEnvironment } from "../src/environment.ts";
 
 const DEFAULT_DATABASE_URL = "postgres://postgres:postgres@localhost:5432/mebae";
+const UNKNOWN_DATABASE_SQLSTATE = "3D000";
 
 export function getDevDatabaseUrl(): string {
-  return loadEnvironment().DATABASE_URL ?? DEFAULT_DATABASE_URL;
+  return parseDatabaseUrl({ DATABASE_URL: DEFAULT_DATABASE_URL, ...loadEnvironment() });
 }
 
 function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
@@ -26,20 +28,35 @@ async function runOnServer(databaseUrl: string, statement: string): Promise<void
   await withConnection(maintenanceUrl, (client) => client.query(statement));
 }
 
-export async function createDatabase(databaseUrl: string): Promise<void> {
+async function createDatabase(databaseUrl: string): Promise<void> {
   const identifier = getDatabaseIdentifier(databaseUrl);
-  await runOnServer(databaseUrl, `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`);
+  await runOnServer(
+    databaseUrl,
+    `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8'`
+  );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   await runOnServer(databaseUrl, `DROP DATABASE ${getDatabaseIdentifier(databaseUrl)} (FORCE)`);
 }
 
-/** Creates and migrates a uniquely named database, and returns its URL. */
-export async function createTemporaryDatabase(): Promise<string> {
-  const databaseName = `mebae_temporary_${randomBytes(6).toString("hex")}`;
-  const databaseUrl = replaceDatabaseName(getDevDatabaseUrl(), databaseName);
-  await createDatabase(databaseUrl);
-  await migrateDatabase(databaseUrl);
-  return databaseUrl;
+/** Migrates the database, after creating it if it does not exist. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  try {
+    await migrateDatabase(databaseUrl);
+  } catch (error) {
+    const cause = error instanceof Error ? error.cause : undefined;
+    if (!(cause instanceof DatabaseError && cause.code === UNKNOWN_DATABASE_SQLSTATE)) {
+      throw error;
+    }
+    await createDatabase(databaseUrl);
+    await migrateDatabase(databaseUrl);
+  }
+}
+
+export function generateTemporaryDatabaseUrl(): string {
+  return replaceDatabaseName(
+    getDevDatabaseUrl(),
+    `mebae_temporary_${randomBytes(6).toString("hex")}`
+  );
 }

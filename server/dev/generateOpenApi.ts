@@ -4,5 +4,5 @@ import { createOpenApiDocument } from "./openApi.ts";
 
 await writeFile(
   new URL("../openapi.json", import.meta.url),
-  `${JSON.stringify(createOpenApiDocument(), null, 2)}\n`,
+  `${JSON.stringify(createOpenApiDocument(), null, 2)}\n`
 );

@@ -9,7 +9,9 @@ type Responses = RouteConfig["responses"];
 const ERROR_CONTENT = { "application/json": { schema: errorResponseSchema } };
 
 function describeSuccess({ response, otherResponses }: Route): Responses {
-  if (!response) return otherResponses ?? { 204: { description: "No Content" } };
+  if (!response) {
+    return otherResponses ?? { 204: { description: "No Content" } };
+  }
   return {
     200: { description: "OK", content: { "application/json": { schema: response } } },
     ...otherResponses,
@@ -18,9 +20,15 @@ function describeSuccess({ response, otherResponses }: Route): Responses {
 
 function describeErrors(route: Route): Responses {
   const codes = new Set<ErrorCode>(route.errors);
-  if (Object.keys(route.request).length > 0) codes.add("invalid_request");
-  if (route.request.body) codes.add("payload_too_large");
-  if (route.requiresSession) codes.add("unauthorized").add("rate_limited");
+  if (Object.keys(route.request).length > 0) {
+    codes.add("invalid_request");
+  }
+  if (route.request.body) {
+    codes.add("payload_too_large");
+  }
+  if (route.requiresSession) {
+    codes.add("unauthorized").add("rate_limited");
+  }
   codes.add("internal_error").add("service_unavailable");
 
   const responses: Responses = {};

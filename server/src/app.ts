@@ -5,19 +5,29 @@ import helmet from "helmet";
 import type { Dependencies } from "./dependencies.ts";
 import { createErrorHandler } from "./http/errorHandler.ts";
 import { ApiError } from "./http/errors.ts";
+import { createRequestLogger } from "./http/requestLogger.ts";
 import { createRouter } from "./http/router.ts";
+import { createPagesRouter } from "./pages/router.ts";
 import { routes } from "./routes.ts";
+
+const MAX_BODY_SIZE = "1mb";
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
+  app.set("trust proxy", dependencies.trustedProxies);
+  // A cacheable route sets its own ETag and Cache-Control.
+  app.disable("etag");
   app.use((_request, response, next) => {
     response.setHeader("X-Server-Time", dependencies.getTime());
+    response.setHeader("Cache-Control", "no-store");
     next();
   });
+  app.use(createRequestLogger(dependencies.logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
   app.use(compression());
-  app.use(express.json({ limit: "1mb" }));
+  app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
+  app.use(createPagesRouter(dependencies));
   app.use(() => {
     throw new ApiError("not_found", "No route matches the method and path");
   });

@@ -9,7 +9,9 @@ export type Environment = Record<string, string | undefined>;
 /** Returns the variables of the process, then those of server/.env. An empty value is unset. */
 export function loadEnvironment(): Environment {
   const filePath = resolve(SERVER_DIRECTORY, ".env");
-  if (existsSync(filePath)) process.loadEnvFile(filePath);
+  if (existsSync(filePath)) {
+    process.loadEnvFile(filePath);
+  }
   return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ""));
 }
 

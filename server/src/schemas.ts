@@ -19,3 +19,5 @@ export const FOREST_IDS = [
 ] as const;
 export const forestIdSchema = z.enum(FOREST_IDS).meta({ id: "ForestId" });
 export type ForestId = z.infer<typeof forestIdSchema>;
+
+export const instantSchema = z.int().min(0).meta({ description: "Unix milliseconds" });

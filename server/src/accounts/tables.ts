@@ -1,4 +1,5 @@
-import { bigint, pgTable, text, uuid } from "drizzle-orm/pg-core";
+import type { NotNull } from "drizzle-orm";
+import { bigint, pgTable, type PgUUIDBuilderInitial, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../database/columns.ts";
 
@@ -12,3 +13,10 @@ export const users = pgTable("users", {
   revision: bigint({ mode: "number" }).notNull().default(0),
   createdAt: instant().notNull(),
 });
+
+/** The owner of a row. Deleting the user deletes the row. */
+export function referenceUser(): NotNull<PgUUIDBuilderInitial<"">> {
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: "cascade" });
+}

@@ -10,11 +10,13 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
+const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export function openDatabase(databaseUrl: string, logger?: Logger): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
   });
   // An "error" event without a listener ends the process. The pool emits it for idle
   // connections; a connection that a transaction holds emits it itself.
@@ -22,11 +24,24 @@ export function openDatabase(databaseUrl: string, logger?: Logger): Database {
     logger?.warn({ err: error }, "Database connection lost");
   pool.on("error", logConnectionError);
   pool.on("connect", (client) => client.on("error", logConnectionError));
-  return drizzle(pool, { casing: "snake_case" });
+  return drizzle(pool, DRIZZLE_CONFIG);
 }
 
 export async function closeDatabase(database: Database): Promise<void> {
   await database.$client.end();
+}
+
+/** Replaces `database.transaction`, which never returns its connection to the pool if BEGIN fails. */
+export async function runTransaction<Result>(
+  database: Database,
+  callback: (transaction: Transaction) => Promise<Result>
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle(client, DRIZZLE_CONFIG).transaction(callback);
+  } finally {
+    client.release();
+  }
 }
 
 /** Applies pending migrations. An advisory lock serializes instances that start together. */
@@ -40,13 +55,19 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 /** Runs `callback` on a connection of its own, whose advisory locks end with it. */
 export async function withConnection<Result>(
   databaseUrl: string,
-  callback: (client: Client) => Promise<Result>,
+  callback: (client: Client) => Promise<Result>
 ): Promise<Result> {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch((cause: unknown) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port}. Start it, or set DATABASE_URL ` +
+        "(postgres://user:password@host:port/database) in the environment or in server/.env.",
+      { cause }
+    );
+  });
   try {
     return await callback(client);
   } finally {

@@ -90,3 +90,18 @@ export function listErrorDetails(error: z.ZodError): ErrorDetail[] {
     .slice(0, MAX_DETAIL_COUNT)
     .map((issue) => ({ path: issue.path.join("."), message: issue.message }));
 }
+
+/** Refuses a request whose account was deleted after its session was checked. */
+export function requireAccount<Row>(row: Row | undefined): Row {
+  if (row === undefined) {
+    throw new ApiError("unauthorized", "The account no longer exists");
+  }
+  return row;
+}
+
+export function requireProvider<Provider>(provider: Provider | undefined, name: string): Provider {
+  if (!provider) {
+    throw new ApiError("provider_disabled", `${name} is not configured`);
+  }
+  return provider;
+}

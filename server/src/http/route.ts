@@ -4,6 +4,7 @@ import { z } from "zod";
 
 import { authenticateRequest, type Session } from "../auth/sessions.ts";
 import type { Dependencies } from "../dependencies.ts";
+import { enforceRateLimit } from "../rateLimits/enforcement.ts";
 import { ApiError, type ErrorCode, listErrorDetails } from "./errors.ts";
 
 /** Returned by a handler that wrote the response itself: a file, a page or a 304. */
@@ -33,7 +34,7 @@ type HandlerInput<Schemas extends RequestSchemas> = z.output<z.ZodObject<Schemas
 
 type Handler<Input, Output> = (
   input: Input,
-  dependencies: Dependencies,
+  dependencies: Dependencies
 ) => Promise<NoInfer<Output> | typeof RESPONSE_SENT> | NoInfer<Output> | typeof RESPONSE_SENT;
 
 export interface Route extends RouteDeclaration<RequestSchemas, unknown> {
@@ -42,7 +43,7 @@ export interface Route extends RouteDeclaration<RequestSchemas, unknown> {
 }
 
 function createInputParser<Schemas extends RequestSchemas>(
-  schemas: Schemas,
+  schemas: Schemas
 ): (request: Request) => z.output<z.ZodObject<Schemas>> {
   const schema: z.ZodObject<Schemas> = z.object(schemas);
   return (request) => {
@@ -59,7 +60,7 @@ function createInputParser<Schemas extends RequestSchemas>(
 export function defineRoute<Schemas extends RequestSchemas, Output = void>(
   declaration: RouteDeclaration<Schemas, Output> & {
     handler: Handler<HandlerInput<Schemas> & { session: Session }, Output>;
-  },
+  }
 ): Route {
   const parseInput = createInputParser(declaration.request);
   return {
@@ -67,6 +68,7 @@ export function defineRoute<Schemas extends RequestSchemas, Output = void>(
     requiresSession: true,
     async handleRequest(request, response, dependencies) {
       const session = await authenticateRequest(request, dependencies);
+      await enforceRateLimit("requestsPerUser", session.userId, dependencies);
       const input: HandlerInput<Schemas> = { ...parseInput(request), request, response };
       return declaration.handler(Object.assign(input, { session }), dependencies);
     },
@@ -77,7 +79,7 @@ export function defineRoute<Schemas extends RequestSchemas, Output = void>(
 export function definePublicRoute<Schemas extends RequestSchemas, Output = void>(
   declaration: RouteDeclaration<Schemas, Output> & {
     handler: Handler<HandlerInput<Schemas>, Output>;
-  },
+  }
 ): Route {
   const parseInput = createInputParser(declaration.request);
   return {

@@ -9,9 +9,14 @@ export function createRouter(routes: Route[], dependencies: Dependencies): Route
     const expressPath = route.path.replaceAll(/\{(\w+)\}/g, ":$1");
     router[route.method](expressPath, async (request, response) => {
       const output = await route.handleRequest(request, response, dependencies);
-      if (output === RESPONSE_SENT) return;
-      if (route.response) response.json(output);
-      else response.status(204).end();
+      if (output === RESPONSE_SENT) {
+        return;
+      }
+      if (route.response) {
+        response.json(output);
+      } else {
+        response.status(204).end();
+      }
     });
   }
   return router;

@@ -1,13 +1,18 @@
 import { afterAll } from "vitest";
 
-import { createTemporaryDatabase, dropDatabase } from "../../dev/databases.ts";
+import {
+  dropDatabase,
+  generateTemporaryDatabaseUrl,
+  prepareDatabase,
+} from "../../dev/databases.ts";
 import { closeDatabase, openDatabase } from "../../src/database/database.ts";
 
 /** Creates a migrated database. Inside a test, pass `onTestFinished` as `registerCleanup`. */
 export async function createTestDatabase(
-  registerCleanup: (cleanup: () => Promise<void>) => void = afterAll,
+  registerCleanup: (cleanup: () => Promise<void>) => void = afterAll
 ) {
-  const databaseUrl = await createTemporaryDatabase();
+  const databaseUrl = generateTemporaryDatabaseUrl();
+  await prepareDatabase(databaseUrl);
   const database = openDatabase(databaseUrl);
   registerCleanup(async () => {
     await closeDatabase(database);

@@ -1,51 +1,72 @@
-import { once } from "node:events";
 import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-import { pino } from "pino";
 import supertest from "supertest";
-import { afterAll } from "vitest";
+import { afterAll, onTestFinished } from "vitest";
 
+import { createDevDependencies } from "../../dev/devDependencies.ts";
+import { startFakeIdentityProvider } from "../../dev/fakeIdentityProvider.ts";
+import { startInbox } from "../../dev/inbox.ts";
 import { users } from "../../src/accounts/tables.ts";
 import { createApp } from "../../src/app.ts";
 import { createSession } from "../../src/auth/sessions.ts";
 import type { Dependencies } from "../../src/dependencies.ts";
+import { startHttpServer } from "../../src/http/server.ts";
+import { createLogger } from "../../src/logger.ts";
 import { createTestDatabase } from "./database.ts";
 
 export const START_TIME = Date.UTC(2027, 0, 10, 12);
 
+type RegisterCleanup = (cleanup: () => Promise<void>) => void;
+
+async function serveApp(dependencies: Dependencies, registerCleanup: RegisterCleanup) {
+  const { port, close } = await startHttpServer(createApp(dependencies), "127.0.0.1", 0);
+  registerCleanup(close);
+  const url = `http://127.0.0.1:${port}`;
+  const createClient = (token: string) => supertest.agent(url).auth(token, { type: "bearer" });
+
+  async function createLearner(values: { email?: string; vipExpiresAt?: number } = {}) {
+    const [user] = await dependencies.database
+      .insert(users)
+      .values({ ...values, createdAt: dependencies.getTime() })
+      .returning();
+    const token = await createSession(user.id, dependencies);
+    return { userId: user.id, token, client: createClient(token) };
+  }
+
+  return { ...dependencies, url, client: supertest.agent(url), createClient, createLearner };
+}
+
 /** Starts the app on loopback. Inside a test, pass `onTestFinished` as `registerCleanup`. */
 export async function startTestServer(
   overrides: Partial<Dependencies> = {},
-  registerCleanup: (cleanup: () => Promise<void>) => void = afterAll,
+  registerCleanup: RegisterCleanup = afterAll
 ) {
   const { database, databaseUrl } = await createTestDatabase(registerCleanup);
   const audioDirectory = await mkdtemp(join(tmpdir(), "mebae-audio-"));
   const clock = { now: START_TIME };
-  const dependencies = {
-    database,
-    logger: pino({ level: "silent" }),
-    getTime: () => clock.now,
-    audioDirectory,
-    ...overrides,
-  };
-  const server = createApp(dependencies).listen(0, "127.0.0.1");
-  await once(server, "listening");
+  const getTime = () => clock.now;
+  const inbox = await startInbox();
+  const identityProvider = await startFakeIdentityProvider(getTime);
   registerCleanup(async () => {
-    server.close().closeAllConnections();
-    await rm(audioDirectory, { recursive: true });
+    await Promise.all([
+      inbox.close(),
+      identityProvider.close(),
+      rm(audioDirectory, { recursive: true }),
+    ]);
   });
 
-  async function createLearner({ vipExpiresAt }: { vipExpiresAt?: number } = {}) {
-    const [user] = await database
-      .insert(users)
-      .values({ vipExpiresAt, createdAt: clock.now })
-      .returning();
-    const token = await createSession(user.id, dependencies);
-    const client = supertest.agent(server).auth(token, { type: "bearer" });
-    return { userId: user.id, token, client };
-  }
-
-  return { ...dependencies, databaseUrl, clock, client: supertest.agent(server), createLearner };
+  const fixtures = { databaseUrl, clock, inbox, identityProvider };
+  const base = { database, logger: createLogger("silent"), getTime, audioDirectory };
+  const dependencies = { ...createDevDependencies(base, fixtures), ...overrides };
+  return {
+    ...fixtures,
+    ...(await serveApp(dependencies, registerCleanup)),
+    /** Starts another instance on the same database, until the current test ends. */
+    startInstance: async (instanceOverrides: Partial<Dependencies> = {}) => ({
+      ...fixtures,
+      ...(await serveApp({ ...dependencies, ...instanceOverrides }, onTestFinished)),
+    }),
+  };
 }

@@ -1,0 +1,40 @@
+import type { Locale } from "../schemas.ts";
+import type { MailMessage } from "./mailer.ts";
+
+export type CodeMessageTemplate = (code: string, lifetimeMinutes: number) => MailMessage;
+
+export const SIGN_IN_TEMPLATES: Record<Locale, CodeMessageTemplate> = {
+  en: (code, minutes) => ({
+    subject: `${code} is your Mebae sign-in code`,
+    text: `Enter this code in Mebae to sign in:\n\n${code}\n\nIt works once and expires in ${minutes} minutes. If you didn't ask for it, you can ignore this email.`,
+  }),
+  "zh-Hant": (code, minutes) => ({
+    subject: `${code} 是你的 Mebae 登入驗證碼`,
+    text: `請在 Mebae 輸入以下驗證碼以登入：\n\n${code}\n\n驗證碼僅能使用一次，${minutes} 分鐘後失效。如果這不是你本人的操作，請忽略這封郵件。`,
+  }),
+  "zh-Hans": (code, minutes) => ({
+    subject: `${code} 是你的 Mebae 登录验证码`,
+    text: `请在 Mebae 中输入以下验证码以登录：\n\n${code}\n\n验证码仅可使用一次，${minutes} 分钟后失效。如果这不是你本人的操作，请忽略此邮件。`,
+  }),
+  ko: (code, minutes) => ({
+    subject: `Mebae 로그인 코드: ${code}`,
+    text: `Mebae에 아래 코드를 입력해 로그인하세요.\n\n${code}\n\n코드는 한 번만 사용할 수 있으며 ${minutes}분 후에 만료됩니다. 요청한 적이 없다면 이 메일을 무시하셔도 됩니다.`,
+  }),
+  th: (code, minutes) => ({
+    subject: `${code} คือรหัสเข้าสู่ระบบ Mebae ของคุณ`,
+    text: `กรอกรหัสนี้ใน Mebae เพื่อเข้าสู่ระบบ\n\n${code}\n\nรหัสนี้ใช้ได้ครั้งเดียวและจะหมดอายุใน ${minutes} นาที หากคุณไม่ได้ขอรหัสนี้ ไม่ต้องดำเนินการใด ๆ`,
+  }),
+  vi: (code, minutes) => ({
+    subject: `${code} là mã đăng nhập Mebae của bạn`,
+    text: `Nhập mã này vào Mebae để đăng nhập:\n\n${code}\n\nMã chỉ dùng được một lần và hết hạn sau ${minutes} phút. Nếu bạn không yêu cầu mã, hãy bỏ qua email này.`,
+  }),
+  id: (code, minutes) => ({
+    subject: `${code} adalah kode masuk Mebae kamu`,
+    text: `Ketik kode ini di Mebae untuk masuk:\n\n${code}\n\nKode hanya bisa dipakai sekali dan berlaku selama ${minutes} menit. Jika kamu tidak memintanya, abaikan email ini.`,
+  }),
+};
+
+export const composeDeletionMessage: CodeMessageTemplate = (code, minutes) => ({
+  subject: "Confirm that you want to delete your Mebae account",
+  text: `Enter this code on the account deletion page to delete your Mebae account and all of your progress for good:\n\n${code}\n\nIt works once and expires in ${minutes} minutes. If you didn't ask for it, ignore this email and nothing will be deleted.`,
+});
