@@ -25,9 +25,10 @@ function sendRecording(
         return resolve();
       }
       // The error response must not inherit the file's type and lifetime.
-      for (const name of ["Cache-Control", "Content-Type", "ETag", "Last-Modified"]) {
+      for (const name of ["Content-Type", "ETag", "Last-Modified"]) {
         response.removeHeader(name);
       }
+      response.setHeader("Cache-Control", "no-store");
       reject(error);
     });
   });

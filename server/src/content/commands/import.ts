@@ -1,4 +1,6 @@
+import { InputError } from "../errors.ts";
 import { importContent } from "../importing/importContent.ts";
+import { pruneContent, type PruneResult } from "../importing/pruneContent.ts";
 import { changeContent } from "../publishing/changeContent.ts";
 import { parseContent } from "../validation/parseContent.ts";
 import type { CommandContext } from "./context.ts";
@@ -6,18 +8,38 @@ import { formatChangeCounts, formatPublication } from "./output.ts";
 
 export interface ImportOptions {
   dryRun?: boolean;
+  prune?: boolean;
+}
+
+function formatPruneResult({
+  deletedWordCount,
+  deletedExamItemCount,
+  keptWordIds,
+}: PruneResult): string[] {
+  return [
+    `Deleted words: ${deletedWordCount}, deleted exam items: ${deletedExamItemCount}`,
+    `Kept because learners study them: ${keptWordIds.join(", ") || "none"}`,
+  ];
 }
 
 export async function runImport(
   paths: string[],
-  { dryRun }: ImportOptions,
+  { dryRun, prune }: ImportOptions,
   { contentDirectory, getDatabase, onProgress }: CommandContext
 ): Promise<string> {
+  if (prune && paths.length > 0) {
+    throw new InputError(
+      "--prune compares the database with all of server/content, so it takes no files"
+    );
+  }
   const database = await getDatabase();
   const content = await parseContent(paths.length === 0 ? [contentDirectory] : paths, onProgress);
   const { result, changedPackIds } = await changeContent(
     database,
-    (transaction) => importContent(transaction, content, onProgress),
+    async (transaction) => ({
+      ...(await importContent(transaction, content, onProgress)),
+      pruned: prune ? await pruneContent(transaction, content) : undefined,
+    }),
     { dryRun, onProgress }
   );
   return [
@@ -27,6 +49,7 @@ export async function runImport(
       "Kana items": result.kanaItems,
       "Exam items": result.examItems,
     }),
+    ...(result.pruned ? formatPruneResult(result.pruned) : []),
     formatPublication(changedPackIds, dryRun),
   ].join("\n");
 }

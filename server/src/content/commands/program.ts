@@ -31,6 +31,7 @@ export function createProgram(
     .description("add and update rows by id, in one transaction")
     .argument("[files...]", FILES_HELP)
     .option("--dry-run", DRY_RUN_HELP)
+    .option("--prune", "delete words and exam items that server/content lacks, unless in use")
     .action(async (paths: string[], options: ImportOptions) =>
       printOutput(await runImport(paths, options, context))
     );
