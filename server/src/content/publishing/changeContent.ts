@@ -1,6 +1,6 @@
 import { sql } from "drizzle-orm";
 
-import type { Database, Transaction } from "../../database/database.ts";
+import { type Database, runTransaction, type Transaction } from "../../database/database.ts";
 import type { ProgressListener } from "../progress.ts";
 import type { PackId } from "../versions.ts";
 import { publishContent } from "./publishContent.ts";
@@ -19,7 +19,7 @@ export function changeContent<Result>(
   write: (transaction: Transaction) => Promise<Result>,
   { dryRun, onProgress }: ChangeOptions = {}
 ): Promise<{ result: Result; changedPackIds: PackId[] }> {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtext('content'))`);
     if (dryRun) {
       await transaction.execute(sql`SAVEPOINT dry_run`);
