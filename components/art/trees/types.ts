@@ -1,0 +1,5 @@
+import type { ComponentType } from "react";
+
+import type { TreeSize } from "../../../domain/tree";
+
+export type SpeciesDrawings = Record<Exclude<TreeSize, "unstarted">, ComponentType>;
