@@ -20,3 +20,14 @@ export async function createTestDatabase(
   });
   return { database, databaseUrl };
 }
+
+/** Returns the rows of every table as text, by table name. */
+export async function dumpTables({ $client: pool }) {
+  const tables = await pool.query("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
+  const dump: Record<string, string[]> = {};
+  for (const { tablename } of tables.rows) {
+    const { rows } = await pool.query(`SELECT stored::text FROM "${tablename}" stored ORDER BY 1`);
+    dump[tablename] = rows.map((row) => row.stored);
+  }
+  return dump;
+}

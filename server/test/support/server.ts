@@ -14,6 +14,7 @@ import { createSession } from "../../src/auth/sessions.ts";
 import type { Dependencies } from "../../src/dependencies.ts";
 import { startHttpServer } from "../../src/http/server.ts";
 import { createLogger } from "../../src/logger.ts";
+import { runMaintenance } from "../../src/maintenance.ts";
 import { createTestDatabase } from "./database.ts";
 
 export const START_TIME = Date.UTC(2027, 0, 10, 12);
@@ -35,7 +36,14 @@ async function serveApp(dependencies: Dependencies, registerCleanup: RegisterCle
     return { userId: user.id, token, client: createClient(token) };
   }
 
-  return { ...dependencies, url, client: supertest.agent(url), createClient, createLearner };
+  return {
+    ...dependencies,
+    url,
+    client: supertest.agent(url),
+    createClient,
+    createLearner,
+    runMaintenance: () => runMaintenance(dependencies, new AbortController().signal),
+  };
 }
 
 /** Starts the app on loopback. Inside a test, pass `onTestFinished` as `registerCleanup`. */
