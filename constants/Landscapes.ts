@@ -11,7 +11,9 @@ export type LandscapePalette = {
   plant: string;
   flower: string;
   stone: string;
-  /** Clouds, snow, foam and walls. */
+  /** Clouds, mist and sea foam. */
+  cloud: string;
+  /** Snow, sails and walls. */
   highlight: string;
   landmark: string;
   /** The sun in the light scheme and the moon in the dark scheme. */
@@ -29,6 +31,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#9BB678",
       flower: "#F0C65E",
       stone: "#A9AF94",
+      cloud: "#FBF8EC",
       highlight: "#FBF8EC",
       landmark: "#B9C8BE",
       sun: "#F2D28B",
@@ -42,6 +45,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#415733",
       flower: "#A08C4C",
       stone: "#485040",
+      cloud: "#30382B",
       highlight: "#8C9481",
       landmark: "#2B3833",
       sun: "#E4DDB4",
@@ -57,6 +61,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#9FC276",
       flower: "#EE9FB2",
       stone: "#B5B99F",
+      cloud: "#FFFBF1",
       highlight: "#FFFBF1",
       landmark: "#D9705C",
       sun: "#F6D488",
@@ -70,6 +75,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#486537",
       flower: "#A86F7F",
       stone: "#4A5443",
+      cloud: "#30382B",
       highlight: "#9BA08C",
       landmark: "#A2584A",
       sun: "#E4DDB4",
@@ -85,6 +91,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#83A585",
       flower: "#9C9BCE",
       stone: "#93A196",
+      cloud: "#E6E9DF",
       highlight: "#F4F3EA",
       landmark: "#CC5138",
       sun: "#EBB79A",
@@ -98,6 +105,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#385543",
       flower: "#68689A",
       stone: "#3D4A44",
+      cloud: "#3C4945",
       highlight: "#7E8C86",
       landmark: "#A8452F",
       sun: "#DDE0C8",
@@ -113,6 +121,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#B8973F",
       flower: "#CF5538",
       stone: "#B3A585",
+      cloud: "#FBF4E0",
       highlight: "#FBF4E0",
       landmark: "#8C6644",
       sun: "#E8925A",
@@ -126,6 +135,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#6E5C2A",
       flower: "#9E4932",
       stone: "#4F4836",
+      cloud: "#383226",
       highlight: "#9A9078",
       landmark: "#5E452E",
       sun: "#EBCF8E",
@@ -141,6 +151,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#A9B87C",
       flower: "#E68D72",
       stone: "#BFB69D",
+      cloud: "#FAFAF0",
       highlight: "#FFFCF2",
       landmark: "#CF5843",
       sun: "#F4CC7C",
@@ -154,6 +165,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#4C5A38",
       flower: "#9C6250",
       stone: "#514F42",
+      cloud: "#3A5258",
       highlight: "#9AA5A0",
       landmark: "#9E4636",
       sun: "#E4DDB4",
@@ -169,6 +181,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#84B080",
       flower: "#8C7CC8",
       stone: "#9FAC9E",
+      cloud: "#F9FAF2",
       highlight: "#F7FAF2",
       landmark: "#8DAFA6",
       sun: "#F2D28B",
@@ -182,6 +195,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#3A5B44",
       flower: "#6E63A2",
       stone: "#44524B",
+      cloud: "#2F3B36",
       highlight: "#8AA0A0",
       landmark: "#21322F",
       sun: "#DDE0C8",
@@ -197,6 +211,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#6E9484",
       flower: "#CC4E48",
       stone: "#9FAAB5",
+      cloud: "#FFFFFF",
       highlight: "#FFFFFF",
       landmark: "#8B9DB5",
       sun: "#F0C9A6",
@@ -210,6 +225,7 @@ export const Landscapes: Record<ForestId, Record<"light" | "dark", LandscapePale
       plant: "#3F6357",
       flower: "#A04A48",
       stone: "#4C5863",
+      cloud: "#333F48",
       highlight: "#93A3B0",
       landmark: "#212A37",
       sun: "#E0E6E4",

@@ -1,31 +1,70 @@
-import type { ReactElement } from "react";
-import { Path } from "react-native-svg";
+import type { ComponentType, ReactElement } from "react";
+import { G } from "react-native-svg";
 
 import type { CompanionId } from "../../domain/collectibles";
+import { Bear } from "./companions/Bear";
+import { Cat } from "./companions/Cat";
+import { Crane } from "./companions/Crane";
+import { Deer } from "./companions/Deer";
+import { Dog } from "./companions/Dog";
+import { Fox } from "./companions/Fox";
+import { Frog } from "./companions/Frog";
+import { Monkey } from "./companions/Monkey";
+import { Owl } from "./companions/Owl";
+import { Rabbit } from "./companions/Rabbit";
+import { Tanuki } from "./companions/Tanuki";
+import { Turtle } from "./companions/Turtle";
+import type { CompanionProps, Mood } from "./companions/types";
 import { FigureFrame } from "./FigureFrame";
-import { GroundShadow } from "./GroundShadow";
-import { Stroke } from "./Stroke";
+import { Sparkles } from "./Sparkles";
 
-export type Mood = "neutral" | "happy" | "sad";
+export type { Mood };
+
+const DRAWINGS: Record<CompanionId, ComponentType<CompanionProps>> = {
+  fox: Fox,
+  tanuki: Tanuki,
+  owl: Owl,
+  rabbit: Rabbit,
+  cat: Cat,
+  monkey: Monkey,
+  frog: Frog,
+  deer: Deer,
+  dog: Dog,
+  crane: Crane,
+  turtle: Turtle,
+  bear: Bear,
+};
 
 type CompanionArtProps = {
   companionId: CompanionId;
   width: number;
   mood?: Mood;
+  /** Renders in translucent grayscale and ignores `mood`. */
   isLocked?: boolean;
 };
 
-export function CompanionArt({ width }: CompanionArtProps): ReactElement {
+export function CompanionArt({
+  companionId,
+  width,
+  mood = "neutral",
+  isLocked = false,
+}: CompanionArtProps): ReactElement {
+  const Drawing = DRAWINGS[companionId];
+  const visibleMood = isLocked ? "neutral" : mood;
   return (
     <FigureFrame width={width}>
-      <GroundShadow radius={32} />
-      <Path
-        d="M76 128q36 0 30-42q-26 6-30 42zM36 132q-2-44 24-44t24 44zM26 60l2-36 26 20zM94 60l-2-36-26 20z"
-        fill="#DE7F3E"
-      />
-      <Path d="M20 72q6-34 40-34t40 34q-12 24-40 24t-40-24z" fill="#E98F4C" />
-      <Path d="M20 72q26-4 40 10q14-14 40-10q-12 24-40 24t-40-24z" fill="#FBF3E2" />
-      <Stroke d="M44 66h.1M76 66h.1M59 81h2" color="#33291F" width={7} />
+      <G opacity={isLocked ? 0.4 : 1}>
+        <Drawing mood={visibleMood} isLocked={isLocked} />
+      </G>
+      {visibleMood === "happy" && (
+        <Sparkles
+          placements={[
+            [11, 28, 0.7],
+            [107, 19, 0.9],
+            [114, 34, 0.45],
+          ]}
+        />
+      )}
     </FigureFrame>
   );
 }

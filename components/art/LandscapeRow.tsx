@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
-import { Rect, Svg } from "react-native-svg";
+import { Svg } from "react-native-svg";
 
 import type { ForestId } from "../../domain/content";
 import { VIEW_BOX_HEIGHT, listTrailCurves } from "./landscapes/geometry";
-import { SandTrail } from "./landscapes/trails/SandTrail";
+import { Ground } from "./landscapes/Ground";
+import { GroundDetails } from "./landscapes/GroundDetails";
+import { SCENES } from "./landscapes/scenes";
 import { useLandscapePalette } from "./useLandscape";
 
 type LandscapeRowProps = {
@@ -11,9 +13,11 @@ type LandscapeRowProps = {
   rowIndex: number;
   width: number;
   height: number;
+  /** Ends the trail at the side edge instead of continuing it into the next row. */
   isLastRow?: boolean;
 };
 
+/** The trail runs left to right in even rows and right to left in odd rows. */
 export function LandscapeRow({
   forestId,
   rowIndex,
@@ -22,6 +26,7 @@ export function LandscapeRow({
   isLastRow = false,
 }: LandscapeRowProps): ReactElement {
   const palette = useLandscapePalette(forestId);
+  const { Horizon, Trail, details } = SCENES[forestId];
   return (
     <Svg
       aria-hidden
@@ -30,13 +35,10 @@ export function LandscapeRow({
       viewBox={`0 0 ${width} ${VIEW_BOX_HEIGHT}`}
       preserveAspectRatio="none"
     >
-      <Rect
-        y={rowIndex === 0 ? 90 : 0}
-        width={width}
-        height={VIEW_BOX_HEIGHT}
-        fill={palette.ground}
-      />
-      <SandTrail palette={palette} curves={listTrailCurves(rowIndex, width, isLastRow)} />
+      {rowIndex === 0 && <Horizon palette={palette} width={width} />}
+      <Ground palette={palette} rowIndex={rowIndex} width={width} />
+      <Trail palette={palette} curves={listTrailCurves(rowIndex, width, isLastRow)} />
+      <GroundDetails details={details} palette={palette} rowIndex={rowIndex} width={width} />
     </Svg>
   );
 }

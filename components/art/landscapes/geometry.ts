@@ -1,3 +1,5 @@
+import { sumBy } from "../../../domain/math";
+
 /** The height of a row's view box. Its width equals the rendered width. */
 export const VIEW_BOX_HEIGHT = 168;
 
@@ -11,6 +13,8 @@ export type CubicCurve = readonly [
 
 const TURN_INSET = 11;
 const TURN_APEX_Y = 72;
+/** The number of line segments that approximate the arc length of a curve. */
+const SEGMENT_COUNT = 12;
 
 /**
  * Returns the trail in the coordinates of row `rowIndex`. It includes the turn that starts in the
@@ -58,14 +62,24 @@ export function formatCurves(curves: CubicCurve[]): string {
     .join("");
 }
 
-/** Returns points on `curve`, approximately `spacing` apart. */
-export function sampleCurve(curve: CubicCurve, spacing: number): Point[] {
-  const midpoint = evaluateCurve(curve, 0.5);
-  const length = getDistance(curve[0], midpoint) + getDistance(midpoint, curve[3]);
-  const pointCount = Math.round(length / spacing);
-  return Array.from({ length: pointCount }, (_, index) =>
-    evaluateCurve(curve, (index + 0.5) / pointCount)
-  );
+/** Returns the spacing nearest to `targetSpacing` that divides the arc length of `curve`. */
+export function fitSpacing(curve: CubicCurve, targetSpacing: number): number {
+  const length = sumBy(listSegmentLengths(curve), (segmentLength) => segmentLength);
+  return length / Math.max(1, Math.round(length / targetSpacing));
+}
+
+/** Returns equidistant points on `curve`, with half a spacing at each end. */
+export function sampleCurve(curve: CubicCurve, targetSpacing: number): Point[] {
+  const spacing = fitSpacing(curve, targetSpacing);
+  const points: Point[] = [];
+  let offset = spacing / 2;
+  for (const [index, length] of listSegmentLengths(curve).entries()) {
+    for (; offset < length; offset += spacing) {
+      points.push(evaluateCurve(curve, (index + offset / length) / SEGMENT_COUNT));
+    }
+    offset -= length;
+  }
+  return points;
 }
 
 /** Returns a deterministic pseudorandom value in [0, 1), so a remounted row looks the same. */
@@ -83,8 +97,12 @@ function evaluateCurve([start, startControl, endControl, end]: CubicCurve, ratio
   return [evaluateAxis(0), evaluateAxis(1)];
 }
 
-function getDistance(start: Point, end: Point): number {
-  return Math.hypot(end[0] - start[0], end[1] - start[1]);
+function listSegmentLengths(curve: CubicCurve): number[] {
+  return Array.from({ length: SEGMENT_COUNT }, (_, index) => {
+    const [startX, startY] = evaluateCurve(curve, index / SEGMENT_COUNT);
+    const [endX, endY] = evaluateCurve(curve, (index + 1) / SEGMENT_COUNT);
+    return Math.hypot(endX - startX, endY - startY);
+  });
 }
 
 function mapCurve(curve: CubicCurve, mapPoint: (point: Point) => Point): CubicCurve {

@@ -1,0 +1,2 @@
+export type Mood = "neutral" | "happy" | "sad";
+export type CompanionProps = { mood: Mood; isLocked: boolean };
