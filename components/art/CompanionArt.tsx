@@ -53,7 +53,7 @@ export function CompanionArt({
   const visibleMood = isLocked ? "neutral" : mood;
   return (
     <FigureFrame width={width}>
-      <G opacity={isLocked ? 0.4 : 1}>
+      <G opacity={isLocked ? 0.5 : 1}>
         <Drawing mood={visibleMood} isLocked={isLocked} />
       </G>
       {visibleMood === "happy" && (

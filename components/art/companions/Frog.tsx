@@ -20,7 +20,7 @@ const COLORS = {
 };
 const LEFT_ARM_PATHS: Record<Mood, string> = {
   neutral: "M42 108l4 22m-5 1l5-1 5 1",
-  happy: "M38 108q-16 0-24-12m-5-1l5 1 1-6",
+  happy: "M38 108q-16 0-24-12",
   sad: "M40 107q3 9 13 11",
 };
 

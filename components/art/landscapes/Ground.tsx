@@ -3,7 +3,7 @@ import { Path, Rect } from "react-native-svg";
 
 import type { LandscapePalette } from "../../../constants/Landscapes";
 import { VIEW_BOX_HEIGHT } from "./geometry";
-import { Terrain } from "./Terrain";
+import { Terrain, TERRAIN_WIDTH } from "./Terrain";
 
 const BAND_PATHS = [
   "M0 30Q70 4 160 24T360 18V140H0z",
@@ -24,7 +24,7 @@ export function Ground({ palette, rowIndex, width }: GroundProps): ReactElement 
     <Terrain width={width}>
       {rowIndex > 0 && (
         <>
-          <Rect width={360} height={VIEW_BOX_HEIGHT} fill={palette.ground} />
+          <Rect width={TERRAIN_WIDTH} height={VIEW_BOX_HEIGHT} fill={palette.ground} />
           <Path d={BAND_PATHS[rowIndex % BAND_PATHS.length]} fill={palette.band} />
         </>
       )}

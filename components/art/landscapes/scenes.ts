@@ -7,6 +7,7 @@ import { Grass } from "./details/Grass";
 import { Lantern } from "./details/Lantern";
 import { Reeds } from "./details/Reeds";
 import { Rice } from "./details/Rice";
+import { RiceRack } from "./details/RiceRack";
 import { Shell } from "./details/Shell";
 import { SnowRabbit } from "./details/SnowRabbit";
 import { Starfish } from "./details/Starfish";
@@ -38,7 +39,11 @@ export const SCENES: Record<ForestId, Scene> = {
     Trail: StoneTrail,
     details: [Grass, Lantern, Grass, Stones, Flowers],
   },
-  idioms: { Horizon: FarmHorizon, Trail: SandTrail, details: [Rice, Flowers, Rice, Rice, Grass] },
+  idioms: {
+    Horizon: FarmHorizon,
+    Trail: SandTrail,
+    details: [Rice, RiceRack, Flowers, Rice, Rice],
+  },
   loanwords: {
     Horizon: SeaHorizon,
     Trail: BoardwalkTrail,

@@ -4,6 +4,7 @@ import { Circle, Ellipse, Path } from "react-native-svg";
 import { Instances, type Placement } from "../Instances";
 import { Sparkles } from "../Sparkles";
 import { Stroke } from "../Stroke";
+import { PathInstances } from "./PathInstances";
 import { SaplingStem } from "./SaplingStem";
 import type { SpeciesDrawings } from "./types";
 
@@ -88,9 +89,7 @@ function Grown(): ReactElement {
           [92, 79, 0.75],
         ]}
       />
-      <Instances placements={[[88, 110, 0.9, 50]]}>
-        <Path d={PETAL_PATH} fill={COLORS.canopy} />
-      </Instances>
+      <PathInstances d={PETAL_PATH} placements={[[88, 110, 0.9, 50]]} color={COLORS.canopy} />
     </>
   );
 }
@@ -127,14 +126,14 @@ function Evergreen(): ReactElement {
           [95, 95, 0.7, 30],
         ]}
       />
-      <Instances
+      <PathInstances
+        d={PETAL_PATH}
         placements={[
           [36, 126, 0.9, -50],
           [84, 122, 0.9, 50],
         ]}
-      >
-        <Path d={PETAL_PATH} fill={COLORS.canopy} />
-      </Instances>
+        color={COLORS.canopy}
+      />
       <Sparkles placements={[[108, 14]]} />
     </>
   );

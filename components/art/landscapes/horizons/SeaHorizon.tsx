@@ -5,7 +5,7 @@ import { Instances } from "../../Instances";
 import { Stroke } from "../../Stroke";
 import { Birds } from "../Birds";
 import { Clouds } from "../Clouds";
-import { Terrain } from "../Terrain";
+import { Terrain, TERRAIN_WIDTH } from "../Terrain";
 import type { HorizonProps } from "../types";
 
 export function SeaHorizon({ palette, width }: HorizonProps): ReactElement {
@@ -27,7 +27,7 @@ export function SeaHorizon({ palette, width }: HorizonProps): ReactElement {
         ]}
       />
       <Terrain width={width}>
-        <Rect y={40} width={360} height={100} fill={palette.distance} />
+        <Rect y={40} width={TERRAIN_WIDTH} height={100} fill={palette.distance} />
         <Stroke
           d="M12 52h16M48 64h20M76 48h12M136 66h18M166 50h16M306 50h16M338 60h14"
           color={palette.cloud}

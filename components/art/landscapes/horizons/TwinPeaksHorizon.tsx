@@ -9,7 +9,7 @@ import type { HorizonProps } from "../types";
 export function TwinPeaksHorizon({ palette, width }: HorizonProps): ReactElement {
   return (
     <>
-      <Circle cx={width / 2} cy={34} r={14} fill={palette.sun} />
+      <Circle cx={width / 2} cy={14} r={9} fill={palette.sun} />
       <Clouds
         palette={palette}
         placements={[
