@@ -5,7 +5,7 @@ import { ApiError } from "../http/errors.ts";
 import { type Fetch, OUTBOUND_TIMEOUT_MS } from "../outbound.ts";
 import type { Purchase, Store } from "./store.ts";
 
-export interface GooglePlayConfig {
+interface GooglePlayConfig {
   packageName: string;
   serviceAccount: { client_email: string; private_key: string };
 }

@@ -10,6 +10,7 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
 export function openDatabase(databaseUrl: string, logger?: Logger): Database {
@@ -17,13 +18,14 @@ export function openDatabase(databaseUrl: string, logger?: Logger): Database {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
-  // An "error" event without a listener ends the process. The pool emits it for idle
-  // connections; a connection that a transaction holds emits it itself.
-  const logConnectionError = (error: Error): void =>
-    logger?.warn({ err: error }, "Database connection lost");
-  pool.on("error", logConnectionError);
-  pool.on("connect", (client) => client.on("error", logConnectionError));
+  // An "error" event without a listener ends the process. Each connection emits its own
+  // errors, and the pool repeats those of idle connections.
+  pool.on("connect", (client) => {
+    client.on("error", (error) => logger?.warn({ err: error }, "Database connection lost"));
+  });
+  pool.on("error", () => undefined);
   return drizzle(pool, DRIZZLE_CONFIG);
 }
 

@@ -58,7 +58,7 @@ export const errorResponseSchema = z
   })
   .meta({ id: "ErrorResponse" });
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
-export type ErrorDetail = ErrorResponse["error"]["details"][number];
+type ErrorDetail = ErrorResponse["error"]["details"][number];
 
 interface ApiErrorOptions extends ErrorOptions {
   details?: ErrorDetail[];

@@ -9,7 +9,7 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const DRAIN_TIMEOUT_MS = 10_000;
 const DRAIN_POLL_INTERVAL_MS = 50;
 
-export interface HttpServer {
+interface HttpServer {
   port: number;
   /** Stops accepting connections, and resolves when the open requests have been answered. */
   close: () => Promise<void>;
