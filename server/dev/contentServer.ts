@@ -16,11 +16,12 @@ import { startInbox } from "./inbox.ts";
 
 export interface ContentServer {
   url: string;
-  /** Carries the session of a VIP. */
-  headers: Record<string, string>;
+  vipToken: string;
   database: Database;
   databaseUrl: string;
   audioDirectory: string;
+  /** Removed when the server stops. */
+  temporaryDirectory: string;
 }
 
 /** Runs `callback` against the app on loopback, with an empty temporary database and storage. */
@@ -30,7 +31,8 @@ export async function withContentServer(
   const databaseUrl = generateTemporaryDatabaseUrl();
   await prepareDatabase(databaseUrl);
   const database = openDatabase(databaseUrl);
-  const audioDirectory = await mkdtemp(join(tmpdir(), "mebae-audio-"));
+  const temporaryDirectory = await mkdtemp(join(tmpdir(), "mebae-content-"));
+  const audioDirectory = join(temporaryDirectory, "audio");
   const inbox = await startInbox();
   const identityProvider = await startFakeIdentityProvider(Date.now);
   const dependencies = createDevDependencies(
@@ -41,20 +43,20 @@ export async function withContentServer(
   try {
     const user = await findOrCreateUser(database, { createdAt: Date.now() });
     await database.update(users).set({ vipExpiresAt: Number.MAX_SAFE_INTEGER });
-    const headers = { Authorization: `Bearer ${await createSession(user.id, dependencies)}` };
     await callback({
       url: `http://127.0.0.1:${server.port}`,
-      headers,
+      vipToken: await createSession(user.id, dependencies),
       database,
       databaseUrl,
       audioDirectory,
+      temporaryDirectory,
     });
   } finally {
     await Promise.all([
       server.close(),
       inbox.close(),
       identityProvider.close(),
-      rm(audioDirectory, { recursive: true }),
+      rm(temporaryDirectory, { recursive: true }),
     ]);
     await closeDatabase(database);
     await dropDatabase(databaseUrl);

@@ -15,12 +15,12 @@ import {
 } from "../src/content/schemas.ts";
 import { readContentVersions } from "../src/content/versions.ts";
 import { exitWithError } from "../src/lifecycle.ts";
-import { FOREST_IDS, JLPT_LEVELS, LOCALES } from "../src/schemas.ts";
+import { FOREST_IDS, JLPT_LEVELS, type Locale, LOCALES } from "../src/schemas.ts";
 import { type ContentServer, withContentServer } from "./contentServer.ts";
 
-async function fetchJson({ url, headers }: ContentServer, path: string): Promise<unknown> {
+async function fetchJson({ url, vipToken }: ContentServer, path: string): Promise<unknown> {
   const response = await fetch(`${url}${path}`, {
-    headers: { ...headers, "Accept-Encoding": "identity" },
+    headers: { Authorization: `Bearer ${vipToken}`, "Accept-Encoding": "identity" },
   });
   if (!response.ok) {
     throw new Error(`GET ${path} answered ${response.status}`);
@@ -59,9 +59,7 @@ async function exportSnapshot(server: ContentServer, outputDirectory: string): P
   async function saveResponse(name: string, path: string): Promise<void> {
     await writeJson(name, await fetchJson(server, path));
   }
-
-  await importBundledContent(server.database);
-  for (const locale of LOCALES) {
+  async function saveLocale(locale: Locale): Promise<void> {
     for (const level of JLPT_LEVELS) {
       await writeJson(
         `${locale}/words-${level}`,
@@ -74,6 +72,9 @@ async function exportSnapshot(server: ContentServer, outputDirectory: string): P
     await saveResponse(`${locale}/forests`, `/forests?locale=${locale}`);
     await saveResponse(`${locale}/kanji`, `/kanji?locale=${locale}`);
   }
+
+  await importBundledContent(server.database);
+  await Promise.all(LOCALES.map(saveLocale));
   for (const level of JLPT_LEVELS) {
     await saveResponse(`exam-items-${level}`, `/exam-items?level=${level}`);
   }

@@ -1,7 +1,9 @@
 import { SingleBar } from "cli-progress";
+import { DrizzleQueryError } from "drizzle-orm";
 
 import { closeDatabase, type Database, openDatabase } from "../database/database.ts";
 import { getAudioDirectory, loadEnvironment } from "../environment.ts";
+import { describeError } from "../lifecycle.ts";
 import type { CommandContext } from "./commands/context.ts";
 import { createProgram } from "./commands/program.ts";
 import { InputError } from "./errors.ts";
@@ -17,24 +19,15 @@ const progressBar = new SingleBar({
 });
 let database: Database | undefined;
 
-function getRootMessage(error: unknown): string {
-  if (error instanceof AggregateError) {
-    return getRootMessage(error.errors[0]);
-  }
-  if (!(error instanceof Error)) {
-    return String(error);
-  }
-  return error.cause ? getRootMessage(error.cause) : error.message;
-}
-
 async function getDatabase(): Promise<Database> {
   if (!environment.DATABASE_URL) {
     throw new InputError("DATABASE_URL is not set. Set it in the environment or in server/.env.");
   }
   database ??= openDatabase(environment.DATABASE_URL);
   await readContentVersions(database).catch((error: unknown) => {
+    const cause = error instanceof DrizzleQueryError ? error.cause : error;
     throw new InputError(
-      `DATABASE_URL must name a running, migrated database: ${getRootMessage(error)}`
+      `DATABASE_URL must name a running, migrated database: ${describeError(cause)}`
     );
   });
   return database;
@@ -63,6 +56,8 @@ const context: CommandContext = {
 };
 
 try {
+  // npm runs the script in server/, but a relative path starts where the editor typed it.
+  process.chdir(environment.INIT_CWD ?? ".");
   await createProgram(context, printOutput).parseAsync();
 } catch (error) {
   progressBar.stop();

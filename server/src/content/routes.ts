@@ -29,7 +29,7 @@ import {
 import { readSnapshot } from "./snapshot.ts";
 import { readPackVersion } from "./versions.ts";
 
-const MAX_PAGE_SIZE = 1000;
+export const MAX_PAGE_SIZE = 1000;
 export const MAX_STROKE_CHARACTER_COUNT = 200;
 
 const localeQuerySchema = z.object({ locale: localeSchema.default("en") });

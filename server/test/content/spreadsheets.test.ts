@@ -46,6 +46,10 @@ test.each([
   ],
   ["padded cells", mapCells((cell) => ` \u3000${cell}\u00a0`)],
   ["decomposed characters", TSV.normalize("NFD")],
+  [
+    "full-width codes",
+    TSV.replace("w00001\tN5", "ｗ00001\tＮ５").replace("1-3", "１－３").replace("|", "｜"),
+  ],
   ["empty rows", TSV.replaceAll("\n", "\n\n\t\t\n")],
   ["a title above the header", `Words, level N5; draft\n\n${TSV}`],
   ["a column of notes", stringify(CELLS.map((cells) => ["notes", ...cells]))],
@@ -53,6 +57,17 @@ test.each([
 ])("a file with %s gives the same words", async (_description, text) => {
   expect(await parseFile("words.csv", text)).toEqual(expected);
 });
+
+test.each(["1230.0", "1230,00", "1,230", "1.230", "1 230", "1.23E+03", "１２３０"])(
+  "the rank %s is read as 1230",
+  async (rank) => {
+    const result = await parseFile(
+      "words.tsv",
+      formatTsv([{ ...createWordRow(), frequency_rank: rank }])
+    );
+    expect(result).toMatchObject({ words: [{ rank: 1230 }], issues: [] });
+  }
+);
 
 test("a workbook with a title and numeric cells gives the same words", async () => {
   const rows = CELLS.map((cells) =>
@@ -99,10 +114,15 @@ test.each([
   ["a misspelled column", TSV.replace("synonyms", "synonym"), "missing from the header"],
   ["a repeated column", TSV.replace("example_id", "example_id\tKana"), "2 times in the header"],
   ["an unquoted delimiter", stringify(CELLS).replace("This is", "This, is"), "29 cells"],
-  ["an unclosed quote", `${TSV}"w00003`, "Quote Not Closed"],
 ])("a file with %s is refused with the cause", async (_description, contents, message) => {
   const { issues } = await parseFile("words.csv", contents);
   expect(issues).toMatchObject([{ message: expect.stringContaining(message) }]);
+});
+
+test("an unclosed quote is reported with its row", async () => {
+  const text = formatTsv([createWordRow(1), createWordRow(2, "ねこ")]).replace("janji", '"janji');
+  const { issues } = await parseFile("words.tsv", text);
+  expect(issues).toMatchObject([{ rowNumber: 2, message: expect.stringContaining("quote") }]);
 });
 
 test("text with the extension of a workbook is refused", async () => {

@@ -35,6 +35,7 @@ describe("a word row", () => {
     ["level", "KANA", "require each other"],
     ["forest_type", "kanji", "expected one of personal"],
     ["frequency_rank", "1.5", "an integer"],
+    ["frequency_rank", "10.000", "without separators"],
     ["frequency_rank", "9999999999", "an integer"],
     ["kana", "yakusoku", "expected kana"],
     ["alternate_readings", "約そく", "expected kana"],
@@ -127,7 +128,7 @@ test("every error is printed with its file, row, column and cause", async () => 
   );
   await expect(runScript(["validate", directory])).rejects.toThrow(
     [
-      `${join(directory, "1.tsv")}, row 3, column frequency_rank: expected an integer of 1 to 9 digits, found "x"`,
+      `${join(directory, "1.tsv")}, row 3, column frequency_rank: expected an integer of 1 to 9 digits without separators, found "x"`,
       `${join(directory, "1.tsv")}, row 3, column example_en: the cell is empty`,
       `${join(directory, "2.tsv")}, row 2, column character: expected one kanji, found "あ"`,
       "Found 3 errors.",

@@ -36,17 +36,27 @@ export async function readWords(
     .leftJoin(recordings, eq(recordings.itemId, words.id))
     .where(condition)
     .orderBy(words.rank, words.id);
-  return rows.map(
-    ({ word: { meanings, exampleTranslations, ...word }, homographReadings, fileName }) =>
-      (locale) => ({
-        ...word,
-        homographReadings: homographReadings ?? [],
-        meanings: meanings[locale],
-        englishMeanings: meanings.en,
-        exampleTranslation: exampleTranslations[locale],
-        audioUrl: getAudioUrl(fileName),
-      })
-  );
+  return rows.map(({ word, homographReadings, fileName }) => (locale) => ({
+    id: word.id,
+    level: word.level,
+    forestId: word.forestId,
+    rank: word.rank,
+    kanji: word.kanji,
+    kana: word.kana,
+    alternateSpellings: word.alternateSpellings,
+    alternateReadings: word.alternateReadings,
+    homographReadings: homographReadings ?? [],
+    synonyms: word.synonyms,
+    partsOfSpeech: word.partsOfSpeech,
+    tags: word.tags,
+    meanings: word.meanings[locale],
+    englishMeanings: word.meanings.en,
+    exampleJa: word.exampleJa,
+    exampleTranslation: word.exampleTranslations[locale],
+    clozeDistractors: word.clozeDistractors,
+    shufflePhraseRange: word.shufflePhraseRange,
+    audioUrl: getAudioUrl(fileName),
+  }));
 }
 
 function findPairId({ id, kind, script }: KanaItemRow, itemIds: Set<string>): string | null {

@@ -57,13 +57,13 @@ function readPhraseRange(row: TableRow, phraseCount: number): PhraseRange | null
   }
   const text = row.readMatchingText(
     column,
-    /^\d+-\d+$/,
+    /^\d+[-–]\d+$/,
     "a range such as 1-3, as text and not as a date"
   );
   if (row.hasError(column)) {
     return null;
   }
-  const [start = 0, end = 0] = text.split("-").map(Number);
+  const [start = 0, end = 0] = text.split(/\D/).map(Number);
   const length = end - start + 1;
   if (
     start < 1 ||

@@ -1,6 +1,21 @@
 import type { ContentIssue, Location } from "../errors.ts";
 
-export const LIST_SEPARATOR = "|";
+const MAX_INTEGER = 999_999_999;
+const DECIMAL_NUMBER = /^\d+([.,]\d+)?(e\+?\d+)?$/i;
+const GROUPED_INTEGER = /^[1-9]\d{0,2}([., ])\d{3}(\1\d{3})?$/;
+/** `10,000` is either 10 with three decimals or ten thousand, depending on the spreadsheet's locale. */
+const AMBIGUOUS_INTEGER = /^\d{1,3}[.,]000$/;
+
+/** Parses a number as a spreadsheet formats it. Returns NaN for other or ambiguous text. */
+function parseNumber(text: string): number {
+  if (AMBIGUOUS_INTEGER.test(text)) {
+    return NaN;
+  }
+  if (GROUPED_INTEGER.test(text)) {
+    return Number(text.replaceAll(/\D/g, ""));
+  }
+  return DECIMAL_NUMBER.test(text) ? Number(text.replace(",", ".")) : NaN;
+}
 
 /**
  * Gives typed access to the cells of a row. A `read` method reports an invalid cell and returns a
@@ -39,9 +54,14 @@ export class TableRow {
     return this.#cells[this.#columnIndexes.get(column) ?? -1] ?? "";
   }
 
+  /** Returns the text with the full-width letters and digits of a Japanese keyboard as ASCII. */
+  getNormalizedText(column: string): string {
+    return this.getText(column).normalize("NFKC");
+  }
+
   getList(column: string): string[] {
     return this.getText(column)
-      .split(LIST_SEPARATOR)
+      .split(/[|｜]/)
       .map((item) => item.trim())
       .filter(Boolean);
   }
@@ -55,7 +75,7 @@ export class TableRow {
   }
 
   readMatchingText(column: string, pattern: RegExp, expected: string): string {
-    const text = this.getText(column);
+    const text = this.getNormalizedText(column);
     if (!pattern.test(text)) {
       this.reportError(column, `expected ${expected}, found "${text}"`);
     }
@@ -63,14 +83,22 @@ export class TableRow {
   }
 
   readInteger(column: string): number {
-    return Number(this.readMatchingText(column, /^\d{1,9}$/, "an integer of 1 to 9 digits"));
+    const text = this.getNormalizedText(column);
+    const value = parseNumber(text);
+    if (!Number.isInteger(value) || value > MAX_INTEGER) {
+      this.reportError(
+        column,
+        `expected an integer of 1 to 9 digits without separators, found "${text}"`
+      );
+    }
+    return value;
   }
 
   /** Matches `text`, by default the whole cell, to one of `choices` in any letter case. */
   readChoice<Choice extends string>(
     column: string,
     choices: readonly [Choice, ...Choice[]],
-    text = this.getText(column)
+    text = this.getNormalizedText(column)
   ): Choice {
     const choice = choices.find((candidate) => candidate.toLowerCase() === text.toLowerCase());
     if (!choice) {

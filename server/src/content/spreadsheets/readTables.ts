@@ -1,3 +1,4 @@
+import { CsvError } from "csv-parse/sync";
 import { maxBy } from "es-toolkit";
 
 import type { ContentIssue, Location } from "../errors.ts";
@@ -30,6 +31,10 @@ function matchFormat<Format extends TableFormat>(
   return maxBy(candidates, countMatches);
 }
 
+function abbreviateHeader({ columns }: TableFormat): string {
+  return `"${columns.slice(0, 3).join(", ")}, …"`;
+}
+
 function listHeaderIssues(
   names: string[],
   format: TableFormat,
@@ -40,7 +45,10 @@ function listHeaderIssues(
     if (count === 1) {
       return [];
     }
-    const message = count === 0 ? "missing from the header" : `${count} times in the header`;
+    const message =
+      count === 0
+        ? `missing from the header ${abbreviateHeader(format)}`
+        : `${count} times in the header`;
     return [{ ...location, column, message }];
   });
 }
@@ -85,6 +93,17 @@ function extractTable<Format extends TableFormat>(
   return { format, rows };
 }
 
+function describeReadError(error: Error): Omit<ContentIssue, "source"> {
+  // The parser's own message names the last line of the file.
+  if (error instanceof CsvError && error.code === "CSV_QUOTE_NOT_CLOSED") {
+    return {
+      rowNumber: Number(error.records) + 1,
+      message: "a cell starts with a quote that is never closed",
+    };
+  }
+  return { message: error.message };
+}
+
 /**
  * Reads each sheet of `filePath` whose header matches one of `formats`. Rows above the header,
  * empty rows and unknown columns are skipped. Errors are appended to `issues`.
@@ -101,12 +120,12 @@ export async function readTables<Format extends TableFormat>(
     if (!(error instanceof Error)) {
       throw error;
     }
-    issues.push({ source: filePath, message: error.message });
+    issues.push({ source: filePath, ...describeReadError(error) });
     return [];
   }
   const tables = sheets.flatMap((sheet) => extractTable(sheet, formats, issues) ?? []);
   if (tables.length === 0) {
-    const headers = formats.map((format) => `"${format.columns.slice(0, 3).join(", ")}, …"`);
+    const headers = formats.map(abbreviateHeader);
     issues.push({ source: filePath, message: `no header row; expected ${headers.join(" or ")}` });
   }
   return tables;

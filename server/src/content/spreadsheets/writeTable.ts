@@ -4,7 +4,6 @@ import { pipeline } from "node:stream/promises";
 import { stringify } from "csv-stringify";
 
 import { encodeCell } from "./cells.ts";
-import { LIST_SEPARATOR } from "./TableRow.ts";
 
 export type CellValues = Record<string, string | string[] | number | null>;
 
@@ -24,7 +23,7 @@ export async function writeTable(
     quoted_match: /[,;]/,
     cast: {
       string: encodeCell,
-      object: (list) => encodeCell(Object.values(list).join(LIST_SEPARATOR)),
+      object: (list) => encodeCell(Object.values(list).join("|")),
     },
   });
   await pipeline(rows, stringifier, createWriteStream(filePath));

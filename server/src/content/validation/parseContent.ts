@@ -66,7 +66,7 @@ function createCollector<Entry>(
         return;
       }
 
-      const key = row.getText(keyColumn);
+      const key = row.getNormalizedText(keyColumn);
       const firstLocation = locationsByKey.get(key);
       if (firstLocation) {
         row.reportError(keyColumn, `${key} is also in ${formatLocation(firstLocation)}`);
