@@ -37,7 +37,7 @@ export async function runService(
   await closeDatabase(dependencies.database);
 }
 
-function describeError(error: unknown): string {
+export function describeError(error: unknown): string {
   // A refused connection to a host with several addresses has no message of its own.
   if (error instanceof AggregateError) {
     return error.errors.map(describeError).join("; ");
