@@ -78,9 +78,9 @@ test.each(operations)("$name neither reads nor changes another user's data", asy
   for (const input of sampleInputs(operation, 5)) {
     const { client } = await server.createLearner();
     const body = { ...input.body, userId: owner.userId };
-    expect((await callOperation(client, operation, { ...input, body })).text).not.toMatch(
-      OWNER_DATA
-    );
+    const response = await callOperation(client, operation, { ...input, body });
+    expect(response.status).toBeLessThan(500);
+    expect(response.text).not.toMatch(OWNER_DATA);
   }
   expect(await readOwnerRows()).toEqual(ownerRows);
 });

@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { START_TIME } from "../../support/server.ts";
 
 /** Values that pass a loose schema and then fail in PostgreSQL or in a library. */
-const AWKWARD_STRINGS = [
+const EDGE_CASE_STRINGS = [
   "",
   " ",
   "\0",
@@ -17,10 +17,10 @@ const AWKWARD_STRINGS = [
   "1e400",
   "x".repeat(9000),
 ];
-const AWKWARD_NUMBERS = [-1, 0.5, 2 ** 15, 2 ** 31, 2 ** 53 - 1, 2 ** 53, 2 ** 63, 1e308];
+const EDGE_CASE_NUMBERS = [-1, 0.5, 2 ** 15, 2 ** 31, 2 ** 53 - 1, 2 ** 53, 2 ** 63, 1e308];
 
 const anyScalar = fc.oneof(
-  fc.constantFrom(...AWKWARD_STRINGS, ...AWKWARD_NUMBERS),
+  fc.constantFrom(...EDGE_CASE_STRINGS, ...EDGE_CASE_NUMBERS),
   fc.string({ unit: "binary" })
 );
 const anyValue = fc.oneof(
@@ -87,6 +87,8 @@ function generateValidValue(schema) {
   }
 }
 
+const replaceChild = (value, key, child) => Object.assign(structuredClone(value), { [key]: child });
+
 /** Generates copies of `value` in which one node, usually a leaf, is replaced or removed. */
 function generateMutation(value) {
   const keys = typeof value === "object" && value !== null ? Object.keys(value) : [];
@@ -95,12 +97,25 @@ function generateMutation(value) {
   }
   const childMutation = fc
     .constantFrom(...keys)
-    .chain((key) =>
-      generateMutation(value[key]).map((child) =>
-        Object.assign(structuredClone(value), { [key]: child })
-      )
-    );
+    .chain((key) => generateMutation(value[key]).map((child) => replaceChild(value, key, child)));
   return fc.oneof({ arbitrary: childMutation, weight: 9 }, anyValue);
+}
+
+/** Lists copies of `value` with each leaf replaced by each edge case of its type. */
+export function listLeafMutations(value) {
+  if (typeof value === "number") {
+    return EDGE_CASE_NUMBERS;
+  }
+  if (typeof value === "string") {
+    return EDGE_CASE_STRINGS;
+  }
+  if (value === null) {
+    return [...EDGE_CASE_NUMBERS, ...EDGE_CASE_STRINGS];
+  }
+  const keys = Object.keys(Array.isArray(value) ? value.slice(0, 1) : value);
+  return keys.flatMap((key) =>
+    listLeafMutations(value[key]).map((child) => replaceChild(value, key, child))
+  );
 }
 
 export function generateValidInput({ parameters, bodySchema }) {
