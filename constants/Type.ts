@@ -18,6 +18,7 @@ type TextStyleToken = Pick<TextStyle, "letterSpacing" | "textTransform"> & {
 const variants = {
   display: { fontSize: 40, lineHeight: 54, isBold: true, maxScale: 1.3 },
   largeTitle: { fontSize: 28, lineHeight: 40, isBold: true, maxScale: 1.4 },
+  screenTitle: { fontSize: 22, lineHeight: 32, isBold: true, maxScale: 1.4 },
   title: { fontSize: 22, lineHeight: 32, maxScale: 1.6 },
   headline: { fontSize: 17, lineHeight: 25, isBold: true },
   body: { fontSize: 17, lineHeight: 25 },

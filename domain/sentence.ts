@@ -28,3 +28,20 @@ export function parseSentence(markup: string): Phrase[] {
 export function joinSegmentText(segments: Segment[]): string {
   return segments.map((segment) => segment.text).join("");
 }
+
+/** Stands in for the target word in a cloze question. */
+export const GAP_TEXT = "（　　）";
+
+export function listTargetSegments(phrases: Phrase[]): Segment[] {
+  return phrases.flat().filter((segment) => segment.isTarget);
+}
+
+/** Replaces the target word with `text`, which gets no furigana. */
+export function replaceTarget(phrases: Phrase[], text: string): Phrase[] {
+  const [firstTargetSegment] = listTargetSegments(phrases);
+  return phrases.map((phrase) =>
+    phrase
+      .filter((segment) => !segment.isTarget || segment === firstTargetSegment)
+      .map((segment) => (segment.isTarget ? { text, furigana: null, isTarget: true } : segment))
+  );
+}

@@ -4,7 +4,8 @@ const WRONG_COUNT_TO_REPEAT_CARD = 6;
 /** The steps between "I know this" and its question: two cards with their questions. */
 const KNOWN_CLAIM_DELAY_STEPS = 4;
 
-export type ActivityKind = "lesson" | "review" | "verification";
+const ACTIVITY_KINDS = ["lesson", "review", "verification"] as const;
+export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 export type Activity = { kind: ActivityKind; wordIds: string[] };
 
 export const ROUND_SIZES: Record<ActivityKind, number> = {
@@ -22,6 +23,21 @@ export type AnswerOutcome = {
   previousStage: number;
   stage: number;
 };
+
+export function isActivityKind(value: unknown): value is ActivityKind {
+  return ACTIVITY_KINDS.some((kind) => kind === value);
+}
+
+export function splitFirstRound({ kind, wordIds }: Activity): {
+  round: Activity;
+  remainder: Activity | undefined;
+} {
+  const remainingIds = wordIds.slice(ROUND_SIZES[kind]);
+  return {
+    round: { kind, wordIds: wordIds.slice(0, ROUND_SIZES[kind]) },
+    remainder: remainingIds.length > 0 ? { kind, wordIds: remainingIds } : undefined,
+  };
+}
 
 function createCardSteps(wordId: string): SessionStep[] {
   return [

@@ -1,0 +1,68 @@
+import * as Notifications from "expo-notifications";
+import { Linking, Platform } from "react-native";
+
+export type DailyReminder = { hour: number; minute: number; title: string; body: string };
+
+export type Reminders = {
+  hasPermission: () => Promise<boolean>;
+  /** `channelName` labels the reminders in Android's notification settings. */
+  requestPermission: (channelName: string) => Promise<boolean>;
+  /** Replaces the scheduled reminder, so there is never more than one. */
+  scheduleReminder: (reminder: DailyReminder, channelName: string) => Promise<void>;
+  cancelReminder: () => Promise<void>;
+  /** Also reports the tap that launched the app. Returns the unsubscribe function. */
+  subscribeToTaps: (listener: () => void) => () => void;
+  openSystemSettings: () => Promise<void>;
+};
+
+const CHANNEL_ID = "reminders";
+const NOTIFICATION_ID = "daily-reminder";
+
+async function createChannel(name: string): Promise<void> {
+  if (Platform.OS === "android") {
+    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+      name,
+      importance: Notifications.AndroidImportance.DEFAULT,
+    });
+  }
+}
+
+export const reminders: Reminders = {
+  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+
+  async requestPermission(channelName) {
+    // Android 13 shows the permission prompt only once a channel exists.
+    await createChannel(channelName);
+    return (await Notifications.requestPermissionsAsync()).granted;
+  },
+
+  async scheduleReminder({ hour, minute, title, body }, channelName) {
+    await createChannel(channelName);
+    await Notifications.scheduleNotificationAsync({
+      identifier: NOTIFICATION_ID,
+      content: { title, body },
+      trigger: {
+        type: Notifications.SchedulableTriggerInputTypes.DAILY,
+        hour,
+        minute,
+        channelId: CHANNEL_ID,
+      },
+    });
+  },
+
+  cancelReminder: () => Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID),
+
+  subscribeToTaps(listener) {
+    function handleTap(): void {
+      Notifications.clearLastNotificationResponse();
+      listener();
+    }
+    if (Notifications.getLastNotificationResponse()) {
+      handleTap();
+    }
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
+    return () => subscription.remove();
+  },
+
+  openSystemSettings: () => Linking.openSettings(),
+};

@@ -1,0 +1,34 @@
+import { openDatabaseAsync } from "expo-sqlite";
+
+export type SqlParameter = string | number | null;
+export type SqlStatement = { sql: string; parameters?: SqlParameter[] };
+
+export type SqlDatabase = {
+  query: <Row>(sql: string, parameters?: SqlParameter[]) => Promise<Row[]>;
+  /** Runs `statements` atomically. No query sees the state between two of them. */
+  executeTransaction: (statements: SqlStatement[]) => Promise<void>;
+};
+
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+/** expo-sqlite runs concurrent calls on one shared connection, inside whichever transaction is open. */
+function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+  const result = lastOperation.then(operation, operation);
+  lastOperation = result;
+  return result;
+}
+
+export async function openDatabase(): Promise<SqlDatabase> {
+  const database = await openDatabaseAsync("content.db");
+  return {
+    query: (sql, parameters = []) => runExclusively(() => database.getAllAsync(sql, parameters)),
+    executeTransaction: (statements) =>
+      runExclusively(() =>
+        database.withTransactionAsync(async () => {
+          for (const { sql, parameters = [] } of statements) {
+            await database.runAsync(sql, parameters);
+          }
+        })
+      ),
+  };
+}
