@@ -1,0 +1,98 @@
+import { nullable, number, picklist, type GenericSchema } from "valibot";
+
+import { FOREST_IDS } from "../../domain/content";
+import {
+  diagnosisDraftSchema,
+  INITIAL_SERVER_STATE,
+  pendingAnswerSchema,
+  serverStateSchema,
+} from "./deviceValues";
+import { RecordCollection, type RecordCodec } from "./RecordCollection";
+import {
+  diagnosisCodec,
+  gameScoreCodec,
+  mockTestCodec,
+  planCodec,
+  settingsCodec,
+} from "./schemaCodecs";
+import { StoredValue } from "./StoredValue";
+import {
+  eventCodec,
+  membershipCodec,
+  progressCodec,
+  rewardClaimCodec,
+  wordTimeCodec,
+} from "./tupleCodecs";
+import type { WriteQueue } from "./WriteQueue";
+
+/** Creates the parts of a store and routes each stored value to the part that owns it. */
+class StoreRegistry {
+  readonly queue: WriteQueue;
+  readonly getDeviceTime: () => number;
+  private readonly loaders = new Map<string, (value: unknown, chunkIndex: number) => void>();
+
+  constructor(queue: WriteQueue, getDeviceTime: () => number) {
+    this.queue = queue;
+    this.getDeviceTime = getDeviceTime;
+  }
+
+  /** Throws when `value` is malformed. */
+  loadValue(name: string, chunkIndex: number, value: unknown): void {
+    this.loaders.get(name)?.(value, chunkIndex);
+  }
+
+  protected addCollection<Item>(name: string, codec: RecordCodec<Item>): RecordCollection<Item> {
+    const collection = new RecordCollection(name, codec, this.queue);
+    this.loaders.set(name, (rows, chunkIndex) => collection.loadChunk(chunkIndex, rows));
+    return collection;
+  }
+
+  protected addValue<Value>(
+    name: string,
+    schema: GenericSchema<Value>,
+    defaultValue: Value
+  ): StoredValue<Value> {
+    const storedValue = new StoredValue(name, schema, defaultValue, this.queue);
+    this.loaders.set(name, (value) => storedValue.load(value));
+    return storedValue;
+  }
+}
+
+/** One learner's data in memory. Every change is readable at once and is stored in the background. */
+export class LearnerStore extends StoreRegistry {
+  // Synced with the server.
+  readonly outbox = this.addCollection("outbox", eventCodec);
+  readonly progress = this.addCollection("progress", progressCodec);
+  readonly memberships = this.addCollection("memberships", membershipCodec);
+  readonly verifications = this.addCollection("verifications", wordTimeCodec);
+  readonly rewardClaims = this.addCollection("rewardClaims", rewardClaimCodec);
+  readonly mockTests = this.addCollection("mockTests", mockTestCodec);
+  readonly gameScores = this.addCollection("gameScores", gameScoreCodec);
+  readonly diagnosis = this.addCollection("diagnosis", diagnosisCodec);
+  readonly plan = this.addCollection("plan", planCodec);
+  readonly settings = this.addCollection("settings", settingsCodec);
+
+  // On this device only.
+  readonly practiceTimes = this.addCollection("practiceTimes", wordTimeCodec);
+  readonly serverState = this.addValue("serverState", serverStateSchema, INITIAL_SERVER_STATE);
+  /** Server time minus device time, or 0 while the device clock is close enough. */
+  readonly clockOffsetMs = this.addValue("clockOffsetMs", number(), 0);
+  readonly pendingAnswer = this.addValue("pendingAnswer", nullable(pendingAnswerSchema), null);
+  readonly diagnosisDraft = this.addValue("diagnosisDraft", nullable(diagnosisDraftSchema), null);
+  /** The forest on the home tab. Null shows the forest of the learner's study path. */
+  readonly selectedForestId = this.addValue(
+    "selectedForestId",
+    nullable(picklist(FOREST_IDS)),
+    null
+  );
+
+  /** Returns the current time, corrected for a wrong device clock. */
+  getTime(): number {
+    return this.getDeviceTime() + this.clockOffsetMs.getSnapshot();
+  }
+
+  /** Writes local changes to `collection` and queues them for upload. */
+  saveRecords<Item>(collection: RecordCollection<Item>, records: Item[]): void {
+    collection.put(records, this.clockOffsetMs.getSnapshot());
+  }
+}
