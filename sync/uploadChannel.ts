@@ -1,0 +1,108 @@
+import type { BatchResult } from "../api/schema.generated";
+import { correctTimestamp } from "../domain/clock";
+import type { LearnerStore } from "../storage/learner/LearnerStore";
+import type { RecordCollection } from "../storage/learner/RecordCollection";
+import type { TimeShift } from "./timeShifts";
+
+const MAX_BATCH_SIZE = 500;
+
+export type ChannelDefinition<Item> = {
+  collection: RecordCollection<Item>;
+  send: (records: Item[]) => Promise<BatchResult>;
+  timeShift?: TimeShift<NoInfer<Item>>;
+  /** Replaces the default, which marks the records as synced. */
+  acknowledge?: (records: Item[], revision: number) => void;
+};
+
+export type UploadChannel = {
+  subscribe: (listener: () => void) => () => void;
+  hasUnsyncedRecords: () => boolean;
+  /** Resolves to the number of records that the server rejected as invalid. */
+  uploadRecords: () => Promise<number>;
+};
+
+/** Each record stores the offset that it was written under, so it is corrected exactly once. */
+function correctClockOffsets<Item>(
+  store: LearnerStore,
+  { collection, timeShift }: ChannelDefinition<Item>
+): void {
+  if (!timeShift) {
+    return;
+  }
+  const currentOffsetMs = store.clockOffsetMs.getSnapshot();
+  const correctedRecords = collection
+    .listUnsynced()
+    .filter(({ clockOffsetMs }) => clockOffsetMs !== currentOffsetMs)
+    .map(({ record, clockOffsetMs }): [Item, Item] => {
+      const time = correctTimestamp(timeShift.getTime(record), {
+        offsetChangeMs: currentOffsetMs - clockOffsetMs,
+        lastSyncedAt: store.serverState.getSnapshot().lastSyncedAt ?? 0,
+        now: store.getTime(),
+      });
+      return [record, time === timeShift.getTime(record) ? record : timeShift.moveTo(record, time)];
+    });
+  collection.replace(correctedRecords, currentOffsetMs);
+}
+
+async function uploadBatch<Item>(
+  store: LearnerStore,
+  definition: ChannelDefinition<Item>,
+  records: Item[]
+): Promise<number> {
+  const {
+    collection,
+    send,
+    timeShift,
+    acknowledge = (settled) => collection.markSynced(settled),
+  } = definition;
+  const { acceptedIds, rejected, revision } = await send(records);
+  const listRejected = (code: string): Item[] =>
+    rejected.flatMap((rejection) =>
+      rejection.code === code ? records.slice(rejection.index, rejection.index + 1) : []
+    );
+
+  // An invalid record is settled too: no retry can succeed, and it must not block the others.
+  const invalidRecords = listRejected("invalid_request");
+  const acceptedKeys = new Set(acceptedIds);
+  acknowledge(
+    [
+      ...records.filter((record) => acceptedKeys.has(collection.codec.getKey(record))),
+      ...invalidRecords,
+    ],
+    revision
+  );
+
+  // The device clock was ahead and has been set right since, so the true time is unknown.
+  if (timeShift) {
+    const movedRecords = listRejected("timestamp_in_future").map((record): [Item, Item] => [
+      record,
+      timeShift.moveTo(record, store.getTime()),
+    ]);
+    collection.replace(movedRecords, store.clockOffsetMs.getSnapshot());
+  }
+  return invalidRecords.length;
+}
+
+export function createUploadChannel<Item>(
+  store: LearnerStore,
+  definition: ChannelDefinition<Item>
+): UploadChannel {
+  const { collection } = definition;
+  return {
+    subscribe: collection.subscribe,
+    hasUnsyncedRecords: () => collection.listUnsynced().length > 0,
+    async uploadRecords() {
+      correctClockOffsets(store, definition);
+      const records = collection.listUnsynced().map(({ record }) => record);
+      let invalidCount = 0;
+      for (let offset = 0; offset < records.length; offset += MAX_BATCH_SIZE) {
+        invalidCount += await uploadBatch(
+          store,
+          definition,
+          records.slice(offset, offset + MAX_BATCH_SIZE)
+        );
+      }
+      return invalidCount;
+    },
+  };
+}
