@@ -1,0 +1,20 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AccountSettings } from "../../../components/account/AccountSettings";
+import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
+import { PlanSettings } from "../../../components/settings/PlanSettings";
+import { StudySettings } from "../../../components/settings/StudySettings";
+
+export default function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <TabScreen title={t("common.tabs.settings")}>
+      <TabScrollContent>
+        <PlanSettings />
+        <StudySettings />
+        <AccountSettings />
+      </TabScrollContent>
+    </TabScreen>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ListGroup } from "../components/list-group/ListGroup";
+import { ListRow } from "../components/list-group/ListRow";
+import { ScrollContent } from "../components/screen/ScrollContent";
+import { StackScreen } from "../components/screen/StackScreen";
+import { useLocale } from "../contexts/LocaleContext";
+import { LOCALES, type Locale } from "../domain/locale";
+import { closeScreen } from "../hooks/navigation";
+import { LOCALE_NAMES } from "../locales";
+
+export default function LanguageScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { locale: currentLocale, setSelection } = useLocale();
+
+  function pickLocale(locale: Locale): void {
+    setSelection({ locale, isUnsaved: true });
+    closeScreen();
+  }
+
+  return (
+    <StackScreen title={t("settings.language")}>
+      <ScrollContent>
+        <ListGroup>
+          {LOCALES.map((locale) => (
+            <ListRow
+              key={locale}
+              label={LOCALE_NAMES[locale]}
+              isChecked={locale === currentLocale}
+              onPress={() => pickLocale(locale)}
+            />
+          ))}
+        </ListGroup>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Spacing } from "../../constants/Layout";
+import type { ProgressByWordId } from "../../domain/learner";
+import type { ActivityKind } from "../../domain/studySession";
+import { summarizeTree, type Tree } from "../../domain/tree";
+import { getStudyHref } from "../../hooks/navigation";
+import { Button } from "../button/Button";
+import { Text } from "../text/Text";
+import { BottomPanel } from "./BottomPanel";
+import { useTreeTitle } from "./TreeButton";
+import { TreeWordList } from "./TreeWordList";
+
+type TreePanelProps = { tree: Tree; progress: ProgressByWordId; now: number; onClose: () => void };
+
+function startActivity(kind: ActivityKind, wordIds: string[]): void {
+  router.navigate(getStudyHref({ kind, wordIds }));
+}
+
+export function TreePanel({ tree, progress, now, onClose }: TreePanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { size, dueWordIds, startedWordIds, unstartedWordIds } = summarizeTree(tree, progress, now);
+  const title = useTreeTitle(tree.index, size);
+  const details = [
+    t("common.wordCount", { count: tree.wordIds.length }),
+    dueWordIds.length > 0 && t("forest.tree.dueCount", { count: dueWordIds.length }),
+  ];
+  const lessonAction = {
+    label: t("forest.tree.lesson"),
+    onPress: () => startActivity("lesson", unstartedWordIds),
+  };
+  const reviewAction = {
+    label: t("forest.tree.review"),
+    onPress: () => startActivity("review", dueWordIds.length > 0 ? dueWordIds : startedWordIds),
+  };
+
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.titles}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.1}>
+          {title}
+        </Text>
+        <Text variant="footnote" color="foregroundMuted" maxFontSizeMultiplier={1.2}>
+          {details.filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+      <Button style={styles.action} {...(size === "unstarted" ? lessonAction : reviewAction)} />
+    </View>
+  );
+  return (
+    <BottomPanel header={header} onClose={onClose}>
+      {size !== "unstarted" && unstartedWordIds.length > 0 && (
+        <Button variant="secondary" {...lessonAction} />
+      )}
+      <TreeWordList wordIds={tree.wordIds} progress={progress} />
+    </BottomPanel>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.medium,
+    paddingBottom: Spacing.small,
+  },
+  titles: { flex: 1 },
+  action: { maxWidth: "52%" },
+});

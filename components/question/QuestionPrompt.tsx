@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Question } from "../../domain/question";
+import { Button } from "../button/Button";
+import { Headword } from "../text/Headword";
+import { Text } from "../text/Text";
+import { AudioButton } from "../word/AudioButton";
+
+export function Instruction({ text }: { text: string }): ReactElement {
+  return (
+    <Text role="heading" variant="sectionHeader" color="foregroundMuted" isCentered>
+      {text}
+    </Text>
+  );
+}
+
+/** The prompt of a question without audio, or the text form of one with audio. */
+export function TextPrompt({ question: { type, prompt } }: { question: Question }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Instruction text={t(`study.prompts.${type === "listening" ? "meaning" : type}`)} />
+      {prompt.isJapanese ? (
+        <Headword testID="question-prompt" text={prompt.text} />
+      ) : (
+        <Text testID="question-prompt" variant="largeTitle" isCentered>
+          {prompt.text}
+        </Text>
+      )}
+    </>
+  );
+}
+
+type QuestionPromptProps = { question: Question; showsText: boolean; onShowText: () => void };
+
+export function QuestionPrompt({
+  question,
+  showsText,
+  onShowText,
+}: QuestionPromptProps): ReactElement {
+  const { t } = useTranslation();
+  if (!question.pronunciation || showsText) {
+    return <TextPrompt question={question} />;
+  }
+  return (
+    <>
+      <Instruction text={t("study.prompts.listening")} />
+      <AudioButton
+        pronunciation={question.pronunciation}
+        size={104}
+        background="surface"
+        autoplay
+        onFailure={onShowText}
+      />
+      {/* A muted phone raises no error, so the text form is always on offer. */}
+      <Button variant="plain" label={t("study.audio.showText")} onPress={onShowText} />
+    </>
+  );
+}

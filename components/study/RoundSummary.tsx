@@ -1,0 +1,97 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Animated, { ZoomIn } from "react-native-reanimated";
+
+import { Spacing } from "../../constants/Layout";
+import { useLearner } from "../../contexts/LearnerContext";
+import type { Word } from "../../domain/content";
+import type { ActivityKind, AnswerOutcome } from "../../domain/studySession";
+import { Card } from "../card/Card";
+import { Metrics } from "../card/Metrics";
+import { ProgressRing } from "../progress/ProgressRing";
+import { ScreenFooter } from "../screen/ScreenFooter";
+import { ScreenFrame } from "../screen/ScreenFrame";
+import { ScrollContent } from "../screen/ScrollContent";
+import { TapShield } from "../screen/TapShield";
+import { Text } from "../text/Text";
+import { OutcomeList } from "./OutcomeList";
+
+type RoundSummaryProps = {
+  kind: ActivityKind;
+  outcomes: AnswerOutcome[];
+  words: Word[];
+  actions: ReactNode;
+  /** Shown between the figures and the word lists. */
+  children?: ReactNode;
+};
+
+export function RoundSummary({
+  kind,
+  outcomes,
+  words,
+  actions,
+  children,
+}: RoundSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const { scheduler } = useLearner();
+  useEffect(() => void scheduler.syncNow(), [scheduler]);
+
+  const correctOutcomes = outcomes.filter((outcome) => outcome.isCorrect);
+  const raisedCount = outcomes.filter(({ stage, previousStage }) => stage > previousStage).length;
+  const loweredCount = outcomes.filter(({ stage, previousStage }) => stage < previousStage).length;
+  return (
+    <ScreenFrame>
+      <TapShield stateKey="summary">
+        <ScrollContent>
+          <View style={styles.heading}>
+            <Animated.View entering={ZoomIn}>
+              <ProgressRing
+                ratio={correctOutcomes.length / outcomes.length}
+                size={132}
+                label={t("study.summary.accuracy")}
+              />
+            </Animated.View>
+            <Text role="heading" variant="largeTitle" isCentered style={styles.title}>
+              {t(`study.summary.titles.${kind}`)}
+            </Text>
+            <Text color="foregroundMuted" isCentered>
+              {t("study.summary.score", {
+                correctCount: correctOutcomes.length,
+                totalCount: outcomes.length,
+              })}
+            </Text>
+          </View>
+          {kind !== "verification" && (
+            <Card>
+              <Metrics
+                metrics={[
+                  { value: `+${correctOutcomes.length}`, label: t("study.summary.fruit") },
+                  { value: String(raisedCount), label: t("study.summary.raised") },
+                  { value: String(loweredCount), label: t("study.summary.lowered") },
+                ]}
+              />
+            </Card>
+          )}
+          {children}
+          <OutcomeList
+            title={t("study.summary.missed")}
+            outcomes={outcomes.filter((outcome) => !outcome.isCorrect)}
+            words={words}
+          />
+          <OutcomeList
+            title={t("study.summary.remembered")}
+            outcomes={correctOutcomes}
+            words={words}
+          />
+        </ScrollContent>
+        <ScreenFooter>{actions}</ScreenFooter>
+      </TapShield>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { alignItems: "center", paddingTop: Spacing.section },
+  title: { marginTop: Spacing.large },
+});

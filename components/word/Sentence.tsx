@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { joinSegmentText, type Phrase, type Segment } from "../../domain/sentence";
+import { JapaneseText } from "../text/JapaneseText";
+
+const MAX_SCALE = 1.5;
+
+type SentenceProps = { phrases: Phrase[]; size?: number; underlinesTarget?: boolean };
+
+function RubySegment({
+  segment,
+  size,
+  isUnderlined,
+}: {
+  segment: Segment;
+  size: number;
+  isUnderlined: boolean;
+}): ReactElement {
+  return (
+    <View style={styles.segment}>
+      <JapaneseText size={size / 2} color="foregroundMuted" maxFontSizeMultiplier={MAX_SCALE}>
+        {segment.furigana ?? " "}
+      </JapaneseText>
+      <JapaneseText
+        size={size}
+        color={segment.isTarget ? "accent" : "foreground"}
+        maxFontSizeMultiplier={MAX_SCALE}
+        style={[styles.base, isUnderlined && styles.underlined]}
+      >
+        {segment.text}
+      </JapaneseText>
+    </View>
+  );
+}
+
+/** Japanese text with furigana. Lines break between phrases. */
+export function Sentence({
+  phrases,
+  size = 22,
+  underlinesTarget = false,
+}: SentenceProps): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      accessibilityLanguage="ja"
+      aria-label={joinSegmentText(phrases.flat())}
+      style={styles.run}
+    >
+      {phrases.map((phrase, phraseIndex) => (
+        <View key={phraseIndex} style={styles.run}>
+          {phrase.map((segment, segmentIndex) => (
+            <RubySegment
+              key={segmentIndex}
+              segment={segment}
+              size={size}
+              isUnderlined={underlinesTarget && segment.isTarget}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  run: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1 },
+  segment: { alignItems: "center", flexShrink: 1 },
+  base: { marginTop: -3 },
+  underlined: { textDecorationLine: "underline" },
+});

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Radius, Spacing } from "../../constants/Layout";
+import { formatMeanings, getSpelling, isJlptLevel, type Word } from "../../domain/content";
+import { Card } from "../card/Card";
+import { Section } from "../card/Section";
+import { Headword } from "../text/Headword";
+import { JapaneseText } from "../text/JapaneseText";
+import { Text } from "../text/Text";
+import { AudioButton } from "./AudioButton";
+import { ExampleCard } from "./ExampleCard";
+import { KanjiLinks } from "./KanjiLinks";
+
+/** A word's reading, spelling and meanings, centred. */
+export function WordHeading({ word, maxSize }: { word: Word; maxSize?: number }): ReactElement {
+  return (
+    <View>
+      {word.kanji ? (
+        <JapaneseText color="foregroundMuted" isCentered>
+          {word.kana}
+        </JapaneseText>
+      ) : null}
+      <Headword text={getSpelling(word)} maxSize={maxSize} />
+      <Text variant="title" isCentered>
+        {formatMeanings(word)}
+      </Text>
+    </View>
+  );
+}
+
+type WordCardProps = { word: Word; caption?: string; autoplay?: boolean };
+
+/** The word with its audio, example and kanji, as consecutive children of a ScrollContent. */
+export function WordCard({ word, caption, autoplay }: WordCardProps): ReactElement {
+  const { t } = useTranslation();
+  const [partOfSpeech] = word.partsOfSpeech;
+  const level = word.forestId === "personal" && isJlptLevel(word.level) && word.level;
+  const captionParts = [caption, level, partOfSpeech && t(`study.partsOfSpeech.${partOfSpeech}`)];
+  return (
+    <>
+      <Card style={styles.card}>
+        <Text variant="sectionHeader" color="foregroundMuted" isCentered>
+          {captionParts.filter(Boolean).join(" · ")}
+        </Text>
+        <WordHeading word={word} />
+        <AudioButton pronunciation={word} autoplay={autoplay} />
+      </Card>
+      <Section title={t("study.example")}>
+        <ExampleCard word={word} />
+      </Section>
+      <KanjiLinks spelling={getSpelling(word)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: Radius.wordCard, paddingVertical: Spacing.section, gap: Spacing.large },
+});

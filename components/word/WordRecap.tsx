@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { MIN_TOUCH_SIZE, Spacing } from "../../constants/Layout";
+import { formatMeanings, getSpelling, type Word } from "../../domain/content";
+import { useSettings } from "../../hooks/useSettings";
+import { Card } from "../card/Card";
+import { JapaneseText } from "../text/JapaneseText";
+import { Text } from "../text/Text";
+import { AudioButton } from "./AudioButton";
+import { ExampleCard } from "./ExampleCard";
+import { WordHeading } from "./WordCard";
+
+/** Replaces the prompt after an answer: the word alone, or its compact card after a mistake. */
+export function WordRecap({ word, isCorrect }: { word: Word; isCorrect: boolean }): ReactElement {
+  const { settings } = useSettings();
+  if (isCorrect) {
+    return (
+      <>
+        <WordHeading word={word} maxSize={64} />
+        <AudioButton
+          pronunciation={word}
+          autoplay={settings.autoplayOn}
+          size={MIN_TOUCH_SIZE}
+          background="surface"
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Card style={styles.card}>
+        <View style={styles.texts}>
+          {word.kanji ? (
+            <JapaneseText size={16} color="foregroundMuted">
+              {word.kana}
+            </JapaneseText>
+          ) : null}
+          <JapaneseText size={30}>{getSpelling(word)}</JapaneseText>
+          <Text>{formatMeanings(word)}</Text>
+        </View>
+        <View style={styles.audio}>
+          <AudioButton pronunciation={word} autoplay={settings.autoplayOn} size={MIN_TOUCH_SIZE} />
+        </View>
+      </Card>
+      <ExampleCard word={word} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", paddingVertical: Spacing.medium },
+  texts: { flex: 1 },
+  audio: { maxWidth: 72 },
+});

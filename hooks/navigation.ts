@@ -1,0 +1,33 @@
+import { router, type Href } from "expo-router";
+
+import { ROUND_SIZES, type Activity } from "../domain/studySession";
+
+/** The study screen works through `wordIds` in rounds. */
+export function getStudyHref({ kind, wordIds }: Activity): Href {
+  return { pathname: "/study", params: { kind, ids: wordIds.join(",") } };
+}
+
+/** One round of today's work. Its summary offers whatever is next by then. */
+export function getDailyStudyHref({ kind, wordIds }: Activity): Href {
+  return {
+    pathname: "/study",
+    params: { kind, ids: wordIds.slice(0, ROUND_SIZES[kind]).join(","), source: "daily" },
+  };
+}
+
+/** Goes back, or to the forest when a link opened this screen directly. */
+export function closeScreen(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}
+
+/** Clears the stack, so that the back button does not lead into a finished flow. */
+export function returnToForest(): void {
+  if (router.canDismiss()) {
+    router.dismissAll();
+  }
+  router.replace("/");
+}

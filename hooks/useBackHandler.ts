@@ -1,0 +1,19 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+import { BackHandler, Platform } from "react-native";
+
+/** Replaces the action of Android's back button while the calling component is on the screen. */
+export function useBackHandler(onBack: () => void): void {
+  const isFocused = useIsFocused();
+  const handleBack = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!isFocused || Platform.OS !== "android") {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isFocused]);
+}

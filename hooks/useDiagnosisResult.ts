@@ -1,0 +1,25 @@
+import {
+  classifyLevelAsUnknown,
+  classifyWords,
+  type WordClassification,
+} from "../domain/diagnosisEstimate";
+import { listDiagnosisLevels, type LevelWordIds } from "../domain/diagnosisSampling";
+import type { DiagnosisDraft } from "../storage/learner/deviceValues";
+import { useContentIndex } from "./useContentQuery";
+
+/** Classifies the words of a finished or skipped diagnosis. Its levels must be cached. */
+export function useDiagnosisResult({
+  targetLevel,
+  isSkipped,
+  answers,
+}: DiagnosisDraft): WordClassification & { levels: LevelWordIds[] } {
+  const { data: index } = useContentIndex();
+  const levels = listDiagnosisLevels(targetLevel).map((level) => ({
+    level,
+    wordIds: index?.wordIdsByPack.get(`words:${level}`) ?? [],
+  }));
+  return {
+    levels,
+    ...(isSkipped ? classifyLevelAsUnknown(levels, targetLevel) : classifyWords(levels, answers)),
+  };
+}
