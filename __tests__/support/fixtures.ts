@@ -1,0 +1,76 @@
+import type { Word } from "../../domain/content";
+import { DAY_MS } from "../../domain/duration";
+import type { Plan, WordProgress } from "../../domain/learner";
+
+/** Monday 11 January 2027, 10:00 in the tests' time zone. */
+export const NOW = new Date("2027-01-11T10:00:00+01:00").getTime();
+export const TODAY = "2027-01-11";
+
+/** By default the word is at stage 3 and has just become due. */
+export function createProgress(
+  wordId: string,
+  overrides: Partial<WordProgress> = {}
+): WordProgress {
+  return {
+    wordId,
+    stage: 3,
+    dueAt: NOW,
+    correctCount: 3,
+    wrongCount: 0,
+    lastWrongAt: null,
+    introducedOn: "2027-01-01",
+    wasKnown: false,
+    updatedAt: NOW - 3 * DAY_MS,
+    ...overrides,
+  };
+}
+
+export function createPlan(overrides: Partial<Plan> = {}): Plan {
+  return {
+    targetLevel: "N5",
+    examDate: "2027-07-04",
+    goalType: "pass",
+    goalScore: null,
+    newPerDay: 5,
+    startDate: "2027-01-01",
+    reviewBufferDays: 7,
+    updatedAt: NOW - 10 * DAY_MS,
+    ...overrides,
+  };
+}
+
+export function createWord(
+  overrides: Partial<Word> & Pick<Word, "id" | "kana" | "meanings">
+): Word {
+  return {
+    level: "N5",
+    forestId: "personal",
+    rank: 1,
+    kanji: null,
+    alternateSpellings: [],
+    alternateReadings: [],
+    homographReadings: [],
+    synonyms: [],
+    partsOfSpeech: ["noun"],
+    tags: [],
+    englishMeanings: overrides.meanings,
+    exampleJa: `{${overrides.kana}} です。`,
+    exampleTranslation: "",
+    clozeDistractors: [],
+    shufflePhraseRange: null,
+    audioUrl: null,
+    ...overrides,
+  };
+}
+
+/** Returns `count` word ids, numbered from `firstNumber`. */
+export function createWordIds(count: number, firstNumber = 1) {
+  return Array.from(
+    { length: count },
+    (_, index) => `w${String(firstNumber + index).padStart(5, "0")}`
+  );
+}
+
+export function indexByWordId<Item extends { wordId: string }>(records: Item[]) {
+  return new Map(records.map((record) => [record.wordId, record]));
+}

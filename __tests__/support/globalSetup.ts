@@ -1,0 +1,1 @@
+export { updateContentSnapshot as default } from "../../dev/node/contentSnapshot";
