@@ -40,7 +40,7 @@ function describeErrors(route: Route): Responses {
 }
 
 function describeRoute(route: Route): RouteConfig {
-  const { params, query, body } = route.request;
+  const { params, query, headers, body } = route.request;
   return {
     method: route.method,
     path: route.path,
@@ -50,6 +50,7 @@ function describeRoute(route: Route): RouteConfig {
     request: {
       params,
       query,
+      headers,
       body: body && { required: true, content: { "application/json": { schema: body } } },
     },
     responses: { ...describeSuccess(route), ...describeErrors(route) },

@@ -10,7 +10,12 @@ import { ApiError, type ErrorCode, listErrorDetails } from "./errors.ts";
 /** Returned by a handler that wrote the response itself: a file, a page or a 304. */
 export const RESPONSE_SENT = Symbol("RESPONSE_SENT");
 
-type RequestSchemas = { params?: z.ZodObject; query?: z.ZodObject; body?: z.ZodType };
+type RequestSchemas = {
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  headers?: z.ZodObject;
+  body?: z.ZodType;
+};
 
 interface RouteDeclaration<Schemas extends RequestSchemas, Output> {
   method: "get" | "post" | "put" | "delete";

@@ -8,8 +8,10 @@ import { readChanges } from "./reads.ts";
 import * as schemas from "./schemas.ts";
 import {
   batchResultSchema,
+  clockHeadersSchema,
   createBatchSchema,
   type RecordKind,
+  requireAccurateClock,
   uploadBatch,
   type UploadedRecord,
   uploadRecord,
@@ -22,22 +24,29 @@ type UploadRoute<Item> = Pick<Route, "method" | "path" | "operationId" | "summar
 function defineBatchRoute<Item extends UploadedRecord>(route: UploadRoute<Item>): Route {
   return defineRoute({
     ...route,
-    request: { body: z.object({ records: createBatchSchema(route.schema) }) },
+    request: {
+      headers: clockHeadersSchema,
+      body: z.object({ records: createBatchSchema(route.schema) }),
+    },
     response: batchResultSchema,
-    handler: ({ body, session }, dependencies) =>
-      uploadBatch(route, session.userId, body.records, dependencies),
+    errors: ["clock_skew"],
+    handler({ headers, body, session }, dependencies) {
+      requireAccurateClock(headers, dependencies.getTime());
+      return uploadBatch(route, session.userId, body.records, dependencies);
+    },
   });
 }
 
 function defineSingleRecordRoute<Item extends UploadedRecord>(route: UploadRoute<Item>): Route {
   return defineRoute({
     ...route,
-    request: { body: route.schema },
+    request: { headers: clockHeadersSchema, body: route.schema },
     response: z.object({ revision: schemas.revisionSchema }),
-    errors: ["timestamp_in_future"],
-    handler: async ({ body, session }, dependencies) => ({
-      revision: await uploadRecord(route.writer, session.userId, body, dependencies),
-    }),
+    errors: ["clock_skew", "timestamp_in_future"],
+    async handler({ headers, body, session }, dependencies) {
+      requireAccurateClock(headers, dependencies.getTime());
+      return { revision: await uploadRecord(route.writer, session.userId, body, dependencies) };
+    },
   });
 }
 
@@ -75,10 +84,16 @@ export const syncRoutes = [
     path: "/events",
     operationId: "uploadEvents",
     summary: "Store review events in order; a repeated id is ignored",
-    request: { body: z.object({ events: createBatchSchema(eventKind.schema) }) },
+    request: {
+      headers: clockHeadersSchema,
+      body: z.object({ events: createBatchSchema(eventKind.schema) }),
+    },
     response: batchResultSchema,
-    handler: ({ body, session }, dependencies) =>
-      uploadBatch(eventKind, session.userId, body.events, dependencies),
+    errors: ["clock_skew"],
+    handler({ headers, body, session }, dependencies) {
+      requireAccurateClock(headers, dependencies.getTime());
+      return uploadBatch(eventKind, session.userId, body.events, dependencies);
+    },
   }),
   defineBatchRoute({
     method: "put",

@@ -42,6 +42,27 @@ export function createBatchSchema(recordSchema: z.ZodType): z.ZodArray<z.ZodUnkn
     .meta({ items: { $ref: `#/components/schemas/${recordSchema.meta()?.id}` } });
 }
 
+export const clockHeadersSchema = z.object({
+  "x-client-time": z
+    .string()
+    .regex(/^-?\d{1,15}$/)
+    .optional()
+    .describe("The client's clock in Unix milliseconds"),
+});
+
+/** Lets a client with a wrong clock correct its records before any of them is stored. */
+export function requireAccurateClock(
+  headers: z.infer<typeof clockHeadersSchema>,
+  now: number
+): void {
+  if (Math.abs(Number(headers["x-client-time"] ?? now) - now) > MAX_CLOCK_SKEW_MS) {
+    throw new ApiError(
+      "clock_skew",
+      `X-Client-Time differs from the server time by more than ${MAX_CLOCK_SKEW_MS} ms`
+    );
+  }
+}
+
 /** Such a record is refused, not clamped: a retry would be clamped again and overwrite newer data. */
 function isInFuture({ at, updatedAt }: UploadedRecord, now: number): boolean {
   return (at ?? updatedAt ?? now) > now + MAX_CLOCK_SKEW_MS;
