@@ -60,7 +60,7 @@ export const examItems = pgTable("exam_items", {
   id: text().primaryKey(),
   level: text({ enum: JLPT_LEVELS }).notNull(),
   type: text({ enum: EXAM_ITEM_TYPES }).notNull(),
-  wordId: text().references(() => words.id),
+  wordId: text(),
   prompt: text().notNull(),
   answer: text().notNull(),
   distractors: text().array().notNull(),

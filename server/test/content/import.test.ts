@@ -127,14 +127,14 @@ test("a word that duplicates a stored word is refused", async () => {
   await expect(importRows([createWordRow(2)])).rejects.toThrow("duplicates word w00001");
 });
 
-test("an exam item may refer to a stored word", async () => {
-  await importRows([createWordRow(1)]);
+test("an exam item may be imported before its word", async () => {
   expect(await importRows([createExamItemRow({ word_id: "w00001" })])).toContain(
     "Exam items: 1 added"
   );
 });
 
-test("an exam item that refers to an unknown word is refused", async () => {
+test("an exam item that refers to a stored VIP-only word is refused", async () => {
+  await importRows([createWordRow(9, "ねこ", IDIOM)]);
   await expect(importRows([createExamItemRow({ word_id: "w00009" })])).rejects.toThrow("w00009");
 });
 

@@ -171,6 +171,11 @@ test("an exam item of the whole bank may not refer to a VIP-only word", async ()
   expect(issues).toEqual([matchIssue("word_id", "no JLPT word")]);
 });
 
+test("an exam item of the whole bank may not refer to an unknown word", async () => {
+  const issues = await validateBank([createExamItemRow({ word_id: "w00001" })]);
+  expect(issues).toEqual([matchIssue("word_id", "no JLPT word")]);
+});
+
 test("a single file may refer to words outside it", async () => {
   expect(await validateFiles([createExamItemRow({ word_id: "w00001" })])).toEqual([]);
 });

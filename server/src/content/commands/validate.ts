@@ -9,7 +9,7 @@ export async function runValidate(paths: string[], context: CommandContext): Pro
     isWholeBank ? [context.contentDirectory] : paths,
     context.onProgress
   );
-  validateContent(content, isWholeBank ? { storedWords: [], requiresKanjiRows: true } : {});
+  validateContent(content, { isWholeBank });
   const { words, kanji, kanaItems, examItems } = content;
   return `No errors. Words: ${words.length}, kanji: ${kanji.length}, kana items: ${kanaItems.length}, exam items: ${examItems.length}`;
 }

@@ -4,9 +4,10 @@ import { listKanji } from "../japanese.ts";
 import type { ParsedContent } from "./parseContent.ts";
 
 interface ValidationOptions {
-  /** The words outside the files. Without them, references to words cannot be checked. */
+  /** The words of the database that the files are imported into. */
   storedWords?: Headword[];
-  requiresKanjiRows?: boolean;
+  /** Requires every referenced kanji and word. An import does not, so files import in any order. */
+  isWholeBank?: boolean;
 }
 
 /** A starter word may repeat a word of another forest, so starter words have their own keys. */
@@ -28,11 +29,19 @@ function findDuplicateWords(content: ParsedContent, otherWords: Headword[]): Con
   });
 }
 
-function findUnknownWordIds(content: ParsedContent, otherWords: Headword[]): ContentIssue[] {
+function findInvalidWordIds(
+  content: ParsedContent,
+  otherWords: Headword[],
+  isWholeBank: boolean
+): ContentIssue[] {
   const allWords = [...otherWords, ...content.words.map(({ entry }) => entry)];
-  const jlptWordIds = new Set(allWords.filter(isJlptWord).map((word) => word.id));
+  const wordsById = new Map(allWords.map((word) => [word.id, word]));
+  const isValidId = (wordId: string): boolean => {
+    const word = wordsById.get(wordId);
+    return word ? isJlptWord(word) : !isWholeBank;
+  };
   return content.examItems.flatMap(({ entry: { wordId }, location }) =>
-    wordId === null || jlptWordIds.has(wordId)
+    wordId === null || isValidId(wordId)
       ? []
       : [{ ...location, column: "word_id", message: `no JLPT word has the id ${wordId}` }]
   );
@@ -54,15 +63,15 @@ function findMissingKanji(content: ParsedContent): ContentIssue[] {
 /** Runs the checks that span rows, and throws their errors together with those of the rows. */
 export function validateContent(
   content: ParsedContent,
-  { storedWords, requiresKanjiRows }: ValidationOptions = {}
+  { storedWords = [], isWholeBank = false }: ValidationOptions
 ): void {
   const parsedWordIds = new Set(content.words.map(({ entry }) => entry.id));
-  const otherWords = storedWords?.filter((word) => !parsedWordIds.has(word.id));
+  const otherWords = storedWords.filter((word) => !parsedWordIds.has(word.id));
   const issues = [
     ...content.issues,
-    ...findDuplicateWords(content, otherWords ?? []),
-    ...(otherWords ? findUnknownWordIds(content, otherWords) : []),
-    ...(requiresKanjiRows ? findMissingKanji(content) : []),
+    ...findDuplicateWords(content, otherWords),
+    ...findInvalidWordIds(content, otherWords, isWholeBank),
+    ...(isWholeBank ? findMissingKanji(content) : []),
   ];
   if (issues.length > 0) {
     throw new InvalidContentError(issues);
