@@ -25,3 +25,8 @@ test("an upload from a clock 5 minutes off is stored", async () => {
   const { storedEvents } = await uploadWithSkew(5 * MINUTE_MS);
   expect(storedEvents).toHaveLength(1);
 });
+
+test("a client time that is not a number is invalid", async () => {
+  const { response } = await uploadWithSkew(NaN);
+  expect(response.body.error.code).toBe("invalid_request");
+});
