@@ -116,6 +116,10 @@ export function listReadings(word: Word): string[] {
   return [word.kana, ...word.alternateReadings];
 }
 
+export function listForms(word: Word): string[] {
+  return [...listSpellings(word), ...listReadings(word)];
+}
+
 export function formatMeanings(word: Pick<Word, "meanings">): string {
   return word.meanings.join("; ");
 }

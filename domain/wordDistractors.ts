@@ -1,4 +1,4 @@
-import { listReadings, listSpellings, type PartOfSpeech, type Word } from "./content";
+import { getSpelling, listForms, type PartOfSpeech, type Word } from "./content";
 import { foldKatakana } from "./japaneseText";
 import { iterateRandomly, type Random } from "./random";
 
@@ -27,10 +27,22 @@ function normalizeMeaning(meaning: string): string {
 
 function createProfile(word: Word): WordProfile {
   return {
-    forms: [...listSpellings(word), ...listReadings(word)].map(foldKatakana),
+    forms: listForms(word).map(foldKatakana),
     meanings: [...word.meanings, ...word.englishMeanings].map(normalizeMeaning),
     synonyms: word.synonyms.map(foldKatakana),
   };
+}
+
+function hasForm(
+  { kanji, kana, alternateSpellings, alternateReadings }: Word,
+  form: string
+): boolean {
+  return (
+    form === kanji ||
+    form === kana ||
+    alternateSpellings.includes(form) ||
+    alternateReadings.includes(form)
+  );
 }
 
 function hasCommonValue<Value>(first: readonly Value[], second: readonly Value[]): boolean {
@@ -78,7 +90,7 @@ export function selectDistractors({
   random,
 }: DistractorRequest): Word[] {
   const homonyms = pool.filter(
-    (word) => word.kana === target.kana || (word.kanji !== null && word.kanji === target.kanji)
+    (word) => hasForm(word, target.kana) || hasForm(word, getSpelling(target))
   );
   const excludedProfiles = [target, ...homonyms].map(createProfile);
   const distractors: Word[] = [];

@@ -8,8 +8,8 @@ const WORD_COLUMNS = `(
   pack_id TEXT NOT NULL,
   rank INTEGER NOT NULL,
   part_of_speech TEXT,
-  kana TEXT NOT NULL,
   kanji TEXT,
+  forms TEXT NOT NULL,
   audio_url TEXT,
   search_text TEXT NOT NULL,
   json TEXT NOT NULL
@@ -18,6 +18,8 @@ const WORD_COLUMNS = `(
 const COLUMNS_BY_TABLE = {
   packs: "(id TEXT PRIMARY KEY, locale TEXT NOT NULL, version INTEGER NOT NULL, json TEXT)",
   words: WORD_COLUMNS,
+  // Every spelling and reading of every word, to find homographs and homophones.
+  word_forms: "(form TEXT, word_id TEXT, pack_id TEXT, PRIMARY KEY (form, word_id)) WITHOUT ROWID",
   // A download collects its pages here, so that it can resume and readers never see half a pack.
   staged_packs: "(id TEXT PRIMARY KEY, locale TEXT NOT NULL, version INTEGER NOT NULL)",
   staged_words: WORD_COLUMNS,
@@ -28,8 +30,6 @@ const COLUMNS_BY_TABLE = {
 const INDEXES = [
   "words_by_rank ON words (pack_id, rank, id)",
   "words_by_part_of_speech ON words (part_of_speech, pack_id, rank)",
-  "words_by_kana ON words (kana)",
-  "words_by_kanji ON words (kanji)",
 ];
 
 /** Removes all cached content. */

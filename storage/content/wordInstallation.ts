@@ -1,4 +1,4 @@
-import { listReadings, listSpellings, type Word } from "../../domain/content";
+import { listForms, type Word } from "../../domain/content";
 import { normalizeSearchText } from "../../domain/search";
 import type { SqlDatabase, SqlStatement } from "../../services/sqlDatabase";
 import { createPackStatement, type ForestOutline, type Pack, type PackId } from "./packs";
@@ -7,8 +7,15 @@ import { createPackStatement, type ForestOutline, type Pack, type PackId } from 
 export const SEARCH_TERM_SEPARATOR = "|";
 
 function createSearchText(word: Word): string {
-  const terms = new Set([...listSpellings(word), ...listReadings(word), ...word.meanings]);
+  const terms = new Set([...listForms(word), ...word.meanings]);
   return normalizeSearchText(["", ...terms, ""].join(SEARCH_TERM_SEPARATOR));
+}
+
+function createWordRemovalStatements(packId: PackId): SqlStatement[] {
+  return [
+    { sql: "DELETE FROM words WHERE pack_id = ?", parameters: [packId] },
+    { sql: "DELETE FROM word_forms WHERE pack_id = ?", parameters: [packId] },
+  ];
 }
 
 function createDiscardStatements(packId: PackId): SqlStatement[] {
@@ -44,8 +51,8 @@ export function stageWords(
     word.id,
     word.rank,
     word.partsOfSpeech[0],
-    word.kana,
     word.kanji,
+    listForms(word),
     word.audioUrl,
     createSearchText(word),
     word,
@@ -71,7 +78,12 @@ export function installStagedWords(
   outline: ForestOutline | null
 ): Promise<void> {
   return database.executeTransaction([
-    { sql: "DELETE FROM words WHERE pack_id = ?", parameters: [pack.id] },
+    ...createWordRemovalStatements(pack.id),
+    {
+      sql: `INSERT OR REPLACE INTO word_forms
+            SELECT value, staged_words.id, pack_id FROM staged_words, json_each(forms) WHERE pack_id = ?`,
+      parameters: [pack.id],
+    },
     {
       sql: "INSERT OR REPLACE INTO words SELECT * FROM staged_words WHERE pack_id = ?",
       parameters: [pack.id],

@@ -1,4 +1,4 @@
-import type { JlptLevel, Word } from "../../domain/content";
+import { listForms, type JlptLevel, type Word } from "../../domain/content";
 import type { SqlDatabase } from "../../services/sqlDatabase";
 import type { PackId } from "./packs";
 import { JSON_LIST, queryJson } from "./queryJson";
@@ -52,11 +52,8 @@ export async function readDistractorPool(database: SqlDatabase, targets: Word[])
     ),
     queryJson<Word>(
       database,
-      `SELECT json FROM words WHERE kana IN ${JSON_LIST} OR kanji IN ${JSON_LIST}`,
-      [
-        JSON.stringify(targets.map((word) => word.kana)),
-        JSON.stringify(targets.map((word) => word.kanji)),
-      ]
+      `SELECT json FROM words WHERE id IN (SELECT word_id FROM word_forms WHERE form IN ${JSON_LIST})`,
+      [JSON.stringify(targets.flatMap(listForms))]
     ),
     // For a part of speech that has fewer than four cached words.
     queryJson<Word>(
