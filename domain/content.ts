@@ -131,3 +131,8 @@ export function isThemedForestId(value: unknown): value is ThemedForestId {
 export function isJlptLevel(value: unknown): value is JlptLevel {
   return JLPT_LEVELS.some((level) => level === value);
 }
+
+/** Tells the id of a word (`w00001`) from the id of a kana item (`hira-a`, `combo-kitte`). */
+export function isWordId(id: string): boolean {
+  return id.startsWith("w");
+}

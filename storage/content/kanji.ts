@@ -45,3 +45,14 @@ export function readStrokes(database: SqlDatabase, characters: string[]): Promis
     JSON.stringify(characters),
   ]);
 }
+
+export async function listCharactersWithoutStrokes(
+  database: SqlDatabase,
+  characters: string[]
+): Promise<string[]> {
+  const rows = await database.query<{ value: string }>(
+    "SELECT DISTINCT value FROM json_each(?) WHERE value NOT IN (SELECT character FROM strokes)",
+    [JSON.stringify(characters)]
+  );
+  return rows.map((row) => row.value);
+}

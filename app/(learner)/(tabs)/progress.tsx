@@ -1,9 +1,16 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { TabScreen } from "../../../components/screen/TabScreen";
+import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
+import { StatsSummarySection } from "../../../components/stats/StatsSummarySection";
 
 export default function ProgressScreen(): ReactElement {
   const { t } = useTranslation();
-  return <TabScreen title={t("common.tabs.progress")}>{null}</TabScreen>;
+  return (
+    <TabScreen title={t("common.tabs.progress")}>
+      <TabScrollContent>
+        <StatsSummarySection />
+      </TabScrollContent>
+    </TabScreen>
+  );
 }
