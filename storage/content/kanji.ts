@@ -36,6 +36,10 @@ export async function readKanji(
   return new Map(kanji.map((entry) => [entry.character, entry]));
 }
 
+export function readAllKanji(database: SqlDatabase): Promise<Kanji[]> {
+  return queryJson(database, "SELECT json FROM kanji", []);
+}
+
 export function saveStrokes(database: SqlDatabase, strokes: KanjiStrokes[]): Promise<void> {
   return database.executeTransaction([createInsertStatement("strokes", strokes)]);
 }
