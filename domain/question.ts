@@ -1,9 +1,17 @@
-import type { Pronunciation } from "./content";
+import type { KanaItem, Pronunciation } from "./content";
 import type { ReviewMode } from "./learner";
 
 export const OPTION_COUNT = 4;
 
-export type QuestionType = "meaning" | "reading" | "typedReading" | "meaningToWord" | "listening";
+export type QuestionType =
+  | "meaning"
+  | "reading"
+  | "typedReading"
+  | "meaningToWord"
+  | "listening"
+  | "romajiToKana"
+  | "toHiragana"
+  | "toKatakana";
 
 /** Japanese text needs its own font, whatever the interface locale. */
 export type QuestionText = { text: string; isJapanese: boolean };
@@ -24,4 +32,6 @@ export type Question = {
   /** Empty for a question with `acceptedForms`, whose answer is typed. */
   options: QuestionOption[];
   acceptedForms?: string[];
+  /** Unstarted kana in the prompt and the options, to be shown with their romaji. */
+  kanaHints?: KanaItem[];
 };

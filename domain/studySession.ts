@@ -4,13 +4,19 @@ const WRONG_COUNT_TO_REPEAT_CARD = 6;
 /** The steps between "I know this" and its question: two cards with their questions. */
 const KNOWN_CLAIM_DELAY_STEPS = 4;
 
-const ACTIVITY_KINDS = ["lesson", "review", "verification"] as const;
+const ACTIVITY_KINDS = ["lesson", "review", "quiz", "verification"] as const;
 export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
-export type Activity = { kind: ActivityKind; wordIds: string[] };
+
+/** How kana are asked: in a random form, against the other script or against their look-alikes. */
+const KANA_DRILLS = ["mixed", "scriptPair", "lookAlike"] as const;
+export type KanaDrill = (typeof KANA_DRILLS)[number];
+
+export type Activity = { kind: ActivityKind; wordIds: string[]; drill?: KanaDrill };
 
 export const ROUND_SIZES: Record<ActivityKind, number> = {
   lesson: 10,
   review: 20,
+  quiz: 20,
   verification: 15,
 };
 
@@ -28,14 +34,19 @@ export function isActivityKind(value: unknown): value is ActivityKind {
   return ACTIVITY_KINDS.some((kind) => kind === value);
 }
 
-export function splitFirstRound({ kind, wordIds }: Activity): {
+export function parseKanaDrill(value: unknown): KanaDrill | undefined {
+  return KANA_DRILLS.find((drill) => drill === value);
+}
+
+export function splitFirstRound(activity: Activity): {
   round: Activity;
   remainder: Activity | undefined;
 } {
+  const { kind, wordIds } = activity;
   const remainingIds = wordIds.slice(ROUND_SIZES[kind]);
   return {
-    round: { kind, wordIds: wordIds.slice(0, ROUND_SIZES[kind]) },
-    remainder: remainingIds.length > 0 ? { kind, wordIds: remainingIds } : undefined,
+    round: { ...activity, wordIds: wordIds.slice(0, ROUND_SIZES[kind]) },
+    remainder: remainingIds.length > 0 ? { ...activity, wordIds: remainingIds } : undefined,
   };
 }
 

@@ -88,6 +88,10 @@ export function buildWordQuestion(
   return { wordId, type: "reading", mode, prompt: getSpellingText(word), options };
 }
 
+export function countAttempts(progress: WordProgress | undefined): number {
+  return progress ? progress.correctCount + progress.wrongCount : 0;
+}
+
 /** Builds the word's next question. The mode rotates with every answer that is counted. */
 export function buildScheduledQuestion(
   word: Word,
@@ -95,7 +99,7 @@ export function buildScheduledQuestion(
   source: QuestionSource,
   typedReadingsOn: boolean
 ): Question {
-  const attemptIndex = progress ? progress.correctCount + progress.wrongCount : 0;
+  const attemptIndex = countAttempts(progress);
   const mode = QUESTION_MODES[attemptIndex % QUESTION_MODES.length] ?? "meaning";
   const question = buildWordQuestion(word, mode, source, attemptIndex);
   if (

@@ -15,6 +15,19 @@ export function getDailyStudyHref({ kind, wordIds }: Activity): Href {
   };
 }
 
+/** One round of the beginner course: the unit `unitId`, or due reviews without one. */
+export function getCourseStudyHref({ kind, wordIds, drill }: Activity, unitId?: string): Href {
+  const ids = wordIds.slice(0, ROUND_SIZES[kind]).join(",");
+  return {
+    pathname: "/study",
+    params: { kind, ids, source: "course", ...(drill && { drill }), ...(unitId && { unitId }) },
+  };
+}
+
+export function openKanaCard(itemId: string): void {
+  router.navigate({ pathname: "/beginner/kana/[id]", params: { id: itemId } });
+}
+
 /** Goes back, or to the forest when a link opened this screen directly. */
 export function closeScreen(): void {
   if (router.canGoBack()) {

@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CourseSummaryActions } from "../../components/beginner/CourseSummaryActions";
 import { StackScreen } from "../../components/screen/StackScreen";
 import { MissingContentState } from "../../components/status/ContentGate";
 import { QueryStatus } from "../../components/status/QueryStatus";
@@ -9,51 +10,68 @@ import { RoundSummary } from "../../components/study/RoundSummary";
 import { StudyRound } from "../../components/study/StudyRound";
 import { DailySummaryActions, SummaryActions } from "../../components/study/SummaryActions";
 import { useLearner } from "../../contexts/LearnerContext";
-import { isActivityKind, splitFirstRound, type Activity } from "../../domain/studySession";
+import {
+  isActivityKind,
+  parseKanaDrill,
+  splitFirstRound,
+  type Activity,
+} from "../../domain/studySession";
 import { getStudyHref } from "../../hooks/navigation";
 import { useStudyMaterial } from "../../hooks/useStudyMaterial";
+import { recordUnitCompletion } from "../../storage/learner/course";
 import { listReserveWordIds } from "../../storage/learner/profile";
 
-function StudyActivity({
-  activity,
-  isDaily,
-}: {
+type StudyActivityProps = {
   activity: Activity;
-  isDaily: boolean;
-}): ReactElement {
+  /** "daily" or "course" when the round is part of today's work or of the beginner course. */
+  source?: string;
+  unitId?: string;
+};
+
+function StudyActivity({ activity, source, unitId }: StudyActivityProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useLearner();
   const { round, remainder } = splitFirstRound(activity);
   const [reserveWordIds] = useState(() =>
-    isDaily && round.kind === "lesson" ? listReserveWordIds(store, round.wordIds) : []
+    source === "daily" && round.kind === "lesson" ? listReserveWordIds(store, round.wordIds) : []
   );
   const material = useStudyMaterial([...round.wordIds, ...reserveWordIds]);
 
-  if (!material.data?.words.length) {
+  if (!material.data?.items.length) {
     return (
       <StackScreen>
         {material.data ? <MissingContentState /> : <QueryStatus query={material} />}
       </StackScreen>
     );
   }
-  const actions = isDaily ? (
-    <DailySummaryActions />
-  ) : (
-    <SummaryActions
-      next={remainder && { label: t("common.continue"), href: getStudyHref(remainder) }}
-    />
-  );
+
+  function renderActions(): ReactElement {
+    switch (source) {
+      case "daily":
+        return <DailySummaryActions />;
+      case "course":
+        return <CourseSummaryActions unitId={unitId} />;
+      default:
+        return (
+          <SummaryActions
+            next={remainder && { label: t("common.continue"), href: getStudyHref(remainder) }}
+          />
+        );
+    }
+  }
+
   return (
     <StudyRound
       round={round}
       reserveWordIds={reserveWordIds}
       material={material.data}
+      onFinish={unitId ? () => recordUnitCompletion(store, unitId) : undefined}
       renderSummary={(outcomes) => (
         <RoundSummary
           kind={round.kind}
           outcomes={outcomes}
-          words={material.data.words}
-          actions={actions}
+          words={material.data.items}
+          actions={renderActions()}
         />
       )}
     />
@@ -61,14 +79,15 @@ function StudyActivity({
 }
 
 export default function StudyScreen(): ReactElement {
-  const { kind, ids, source } = useLocalSearchParams();
+  const { kind, ids, drill, source, unitId } = useLocalSearchParams();
   if (!isActivityKind(kind) || typeof ids !== "string") {
     return <Redirect href="/" />;
   }
   return (
     <StudyActivity
-      activity={{ kind, wordIds: [...new Set(ids.split(","))] }}
-      isDaily={source === "daily"}
+      activity={{ kind, wordIds: [...new Set(ids.split(","))], drill: parseKanaDrill(drill) }}
+      source={source?.toString()}
+      unitId={unitId?.toString()}
     />
   );
 }

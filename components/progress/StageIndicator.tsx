@@ -8,6 +8,7 @@ import { useColors } from "../../hooks/useColors";
 
 const MARK_PITCH = 10;
 const MARK_HEIGHT = 14;
+const WIDTH = MAX_STAGE * MARK_PITCH - 2;
 
 function createMarksPath(startIndex: number, endIndex: number): string {
   return Array.from(
@@ -16,8 +17,10 @@ function createMarksPath(startIndex: number, endIndex: number): string {
   ).join("");
 }
 
+type StageIndicatorProps = { stage: number; scale?: number };
+
 /** One leaf per stage, filled up to `stage`. */
-export function StageIndicator({ stage }: { stage: number }): ReactElement {
+export function StageIndicator({ stage, scale = 1 }: StageIndicatorProps): ReactElement {
   const colors = useColors();
   const { t } = useTranslation();
   return (
@@ -28,7 +31,11 @@ export function StageIndicator({ stage }: { stage: number }): ReactElement {
         stage === 0 ? t("common.unstarted") : t("common.stage", { stage, maxStage: MAX_STAGE })
       }
     >
-      <Svg width={MAX_STAGE * MARK_PITCH - 2} height={MARK_HEIGHT}>
+      <Svg
+        width={WIDTH * scale}
+        height={MARK_HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${MARK_HEIGHT}`}
+      >
         <Path d={createMarksPath(0, stage)} fill={colors.primary} />
         <Path d={createMarksPath(stage, MAX_STAGE)} fill={colors.outline} />
       </Svg>

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Question } from "../../domain/question";
+import { KanaHints } from "../beginner/KanaHints";
 import { Button } from "../button/Button";
 import { Headword } from "../text/Headword";
 import { Text } from "../text/Text";
@@ -24,7 +25,11 @@ export function TextPrompt({ question: { type, prompt } }: { question: Question 
       {prompt.isJapanese ? (
         <Headword testID="question-prompt" text={prompt.text} />
       ) : (
-        <Text testID="question-prompt" variant="largeTitle" isCentered>
+        <Text
+          testID="question-prompt"
+          variant={type === "romajiToKana" ? "display" : "largeTitle"}
+          isCentered
+        >
           {prompt.text}
         </Text>
       )}
@@ -40,8 +45,14 @@ export function QuestionPrompt({
   onShowText,
 }: QuestionPromptProps): ReactElement {
   const { t } = useTranslation();
+  const hints = <KanaHints items={question.kanaHints ?? []} />;
   if (!question.pronunciation || showsText) {
-    return <TextPrompt question={question} />;
+    return (
+      <>
+        <TextPrompt question={question} />
+        {hints}
+      </>
+    );
   }
   return (
     <>
@@ -55,6 +66,7 @@ export function QuestionPrompt({
       />
       {/* A muted phone raises no error, so the text form is always on offer. */}
       <Button variant="plain" label={t("study.audio.showText")} onPress={onShowText} />
+      {hints}
     </>
   );
 }

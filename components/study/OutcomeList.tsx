@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Word } from "../../domain/content";
+import type { StudyItem } from "../../domain/studyItem";
 import type { AnswerOutcome } from "../../domain/studySession";
 import { Section } from "../card/Section";
 import { ListGroup } from "../list-group/ListGroup";
 import { StageIndicator } from "../progress/StageIndicator";
 import { Text } from "../text/Text";
-import { WordRow } from "../word/WordRow";
+import { StudyItemRow } from "./StudyItemRow";
 
 function StageChange({ stage, previousStage }: AnswerOutcome): ReactElement {
   const change = stage - previousStage;
@@ -23,7 +23,7 @@ function StageChange({ stage, previousStage }: AnswerOutcome): ReactElement {
   );
 }
 
-type OutcomeListProps = { title: string; outcomes: AnswerOutcome[]; words: Word[] };
+type OutcomeListProps = { title: string; outcomes: AnswerOutcome[]; words: StudyItem[] };
 
 export function OutcomeList({ title, outcomes, words }: OutcomeListProps): ReactElement | null {
   if (outcomes.length === 0) {
@@ -33,9 +33,11 @@ export function OutcomeList({ title, outcomes, words }: OutcomeListProps): React
     <Section title={title}>
       <ListGroup>
         {outcomes.map((outcome) => {
-          const word = words.find(({ id }) => id === outcome.wordId);
+          const item = words.find(({ id }) => id === outcome.wordId);
           return (
-            word && <WordRow key={word.id} word={word} trailing={<StageChange {...outcome} />} />
+            item && (
+              <StudyItemRow key={item.id} item={item} trailing={<StageChange {...outcome} />} />
+            )
           );
         })}
       </ListGroup>

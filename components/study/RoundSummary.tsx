@@ -5,7 +5,7 @@ import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
-import type { Word } from "../../domain/content";
+import { isKanaItem, type StudyItem } from "../../domain/studyItem";
 import type { ActivityKind, AnswerOutcome } from "../../domain/studySession";
 import { Card } from "../card/Card";
 import { Metrics } from "../card/Metrics";
@@ -20,7 +20,7 @@ import { OutcomeList } from "./OutcomeList";
 type RoundSummaryProps = {
   kind: ActivityKind;
   outcomes: AnswerOutcome[];
-  words: Word[];
+  words: StudyItem[];
   actions: ReactNode;
   /** Shown between the figures and the word lists. */
   children?: ReactNode;
@@ -40,6 +40,7 @@ export function RoundSummary({
   const correctOutcomes = outcomes.filter((outcome) => outcome.isCorrect);
   const raisedCount = outcomes.filter(({ stage, previousStage }) => stage > previousStage).length;
   const loweredCount = outcomes.filter(({ stage, previousStage }) => stage < previousStage).length;
+  const titleKey = kind === "lesson" && words.some(isKanaItem) ? "kanaLesson" : kind;
   return (
     <ScreenFrame>
       <TapShield stateKey="summary">
@@ -53,7 +54,7 @@ export function RoundSummary({
               />
             </Animated.View>
             <Text role="heading" variant="largeTitle" isCentered style={styles.title}>
-              {t(`study.summary.titles.${kind}`)}
+              {t(`study.summary.titles.${titleKey}`)}
             </Text>
             <Text color="foregroundMuted" isCentered>
               {t("study.summary.score", {

@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
 import { useServices } from "../../contexts/ServicesContext";
-import type { Word } from "../../domain/content";
+import { shuffleItems } from "../../domain/random";
+import { isKanaItem, type StudyItem } from "../../domain/studyItem";
 import {
   createSteps,
   deferKnownWord,
@@ -24,6 +25,8 @@ type StudyRoundProps = {
   /** Unstarted words that can follow "I know this" on the round's last card. */
   reserveWordIds: string[];
   material: StudyMaterial;
+  /** Called after the last answer. */
+  onFinish?: () => void;
   renderSummary: (outcomes: AnswerOutcome[]) => ReactNode;
 };
 
@@ -31,51 +34,65 @@ export function StudyRound({
   round,
   reserveWordIds,
   material,
+  onFinish,
   renderSummary,
 }: StudyRoundProps): ReactNode {
   const { t } = useTranslation();
   const { store } = useLearner();
   const { random } = useServices();
-  const findWord = (wordId: string): Word | undefined =>
-    material.words.find((word) => word.id === wordId);
-  const [steps, setSteps] = useState(() =>
-    createSteps({ ...round, wordIds: round.wordIds.filter(findWord) }, store.progress.get)
-  );
+  const findItem = (itemId: string): StudyItem | undefined =>
+    material.items.find((item) => item.id === itemId);
+  const [steps, setSteps] = useState(() => {
+    const itemIds = round.wordIds.filter(findItem);
+    // In chart order, a quiz question would follow from the one before it.
+    const wordIds = round.kind === "quiz" ? shuffleItems(itemIds, random) : itemIds;
+    return createSteps({ ...round, wordIds }, store.progress.get);
+  });
   const [outcomes, setOutcomes] = useState<AnswerOutcome[]>([]);
 
   function completeQuestion(outcome: AnswerOutcome): void {
     setOutcomes([...outcomes, outcome]);
     setSteps(steps.slice(1));
+    if (steps.length === 1) {
+      onFinish?.();
+    }
   }
 
-  function renderStep({ type, isClaimedKnown }: SessionStep, word: Word): ReactElement {
+  function renderStep({ type, isClaimedKnown }: SessionStep, item: StudyItem): ReactElement {
     if (type === "card") {
-      const isNew = round.kind === "lesson";
       const usedWordIds = [...outcomes, ...steps].map(({ wordId }) => wordId);
       const reserveWordId = reserveWordIds.find(
-        (wordId) => findWord(wordId) && !usedWordIds.includes(wordId)
+        (wordId) => findItem(wordId) && !usedWordIds.includes(wordId)
       );
-      const stepsAfterClaim = isNew ? deferKnownWord(steps, reserveWordId) : undefined;
+      const stepsAfterClaim =
+        round.kind === "lesson" ? deferKnownWord(steps, reserveWordId) : undefined;
       return (
         <CardStep
-          key={word.id}
-          word={word}
-          isNew={isNew}
+          key={item.id}
+          item={item}
+          beginnerContent={material.beginnerContent}
+          drill={round.drill}
           onClaimKnown={stepsAfterClaim && (() => setSteps(stepsAfterClaim))}
           onContinue={() => setSteps(steps.slice(1))}
         />
       );
     }
-    const source = { ...material, random };
-    if (round.kind === "verification") {
+    const source = {
+      ...material,
+      kanaItems: material.beginnerContent.kanaItems,
+      isStarted: (itemId: string) => store.progress.get(itemId) !== undefined,
+      drill: round.drill,
+      random,
+    };
+    if (round.kind === "verification" && !isKanaItem(item)) {
       return (
-        <VerificationStep key={word.id} word={word} source={source} onComplete={completeQuestion} />
+        <VerificationStep key={item.id} word={item} source={source} onComplete={completeQuestion} />
       );
     }
     return (
       <ReviewStep
-        key={word.id}
-        word={word}
+        key={item.id}
+        item={item}
         source={source}
         isClaimedKnown={isClaimedKnown}
         onComplete={completeQuestion}
@@ -84,8 +101,8 @@ export function StudyRound({
   }
 
   const [step] = steps;
-  const word = step && findWord(step.wordId);
-  if (!step || !word) {
+  const item = step && findItem(step.wordId);
+  if (!step || !item) {
     return renderSummary(outcomes);
   }
   return (
@@ -98,7 +115,7 @@ export function StudyRound({
         )
       }
     >
-      {renderStep(step, word)}
+      {renderStep(step, item)}
     </ExerciseScreen>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
+import { romanizeSentence } from "../../domain/beginner/romanization";
 import type { Word } from "../../domain/content";
 import { parseSentence } from "../../domain/sentence";
 import { Card } from "../card/Card";
@@ -12,6 +13,7 @@ export function ExampleCard({ word }: { word: Word }): ReactElement {
   return (
     <Card style={styles.card}>
       <Sentence phrases={parseSentence(word.exampleJa)} />
+      {word.level === "KANA" && <Text variant="subhead">{romanizeSentence(word.exampleJa)}</Text>}
       <Text variant="subhead" color="foregroundMuted">
         {word.exampleTranslation}
       </Text>

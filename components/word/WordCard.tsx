@@ -7,21 +7,17 @@ import { formatMeanings, getSpelling, isJlptLevel, type Word } from "../../domai
 import { Card } from "../card/Card";
 import { Section } from "../card/Section";
 import { Headword } from "../text/Headword";
-import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 import { AudioButton } from "./AudioButton";
 import { ExampleCard } from "./ExampleCard";
 import { KanjiLinks } from "./KanjiLinks";
+import { WordReading } from "./WordReading";
 
 /** A word's reading, spelling and meanings, centred. */
 export function WordHeading({ word, maxSize }: { word: Word; maxSize?: number }): ReactElement {
   return (
     <View>
-      {word.kanji ? (
-        <JapaneseText color="foregroundMuted" isCentered>
-          {word.kana}
-        </JapaneseText>
-      ) : null}
+      <WordReading word={word} isCentered />
       <Headword text={getSpelling(word)} maxSize={maxSize} />
       <Text variant="title" isCentered>
         {formatMeanings(word)}

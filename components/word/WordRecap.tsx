@@ -10,6 +10,7 @@ import { Text } from "../text/Text";
 import { AudioButton } from "./AudioButton";
 import { ExampleCard } from "./ExampleCard";
 import { WordHeading } from "./WordCard";
+import { WordReading } from "./WordReading";
 
 /** Replaces the prompt after an answer: the word alone, or its compact card after a mistake. */
 export function WordRecap({ word, isCorrect }: { word: Word; isCorrect: boolean }): ReactElement {
@@ -31,11 +32,7 @@ export function WordRecap({ word, isCorrect }: { word: Word; isCorrect: boolean 
     <>
       <Card style={styles.card}>
         <View style={styles.texts}>
-          {word.kanji ? (
-            <JapaneseText size={16} color="foregroundMuted">
-              {word.kana}
-            </JapaneseText>
-          ) : null}
+          <WordReading word={word} size={16} />
           <JapaneseText size={30}>{getSpelling(word)}</JapaneseText>
           <Text>{formatMeanings(word)}</Text>
         </View>

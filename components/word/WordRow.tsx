@@ -7,6 +7,7 @@ import { formatMeanings, getSpelling, type Word } from "../../domain/content";
 import { Touchable } from "../button/Touchable";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
+import { WordReading } from "./WordReading";
 
 type WordRowProps = {
   word: Pick<Word, "id" | "kanji" | "kana" | "meanings">;
@@ -23,11 +24,7 @@ export function WordRow({ word, trailing }: WordRowProps): ReactElement {
       <View style={styles.texts}>
         <View style={styles.forms}>
           <JapaneseText>{getSpelling(word)}</JapaneseText>
-          {word.kanji ? (
-            <JapaneseText size={15} color="foregroundMuted">
-              {word.kana}
-            </JapaneseText>
-          ) : null}
+          <WordReading word={word} size={15} />
         </View>
         <Text variant="subhead" color="foregroundMuted">
           {formatMeanings(word)}

@@ -15,11 +15,16 @@ export function readWords(database: SqlDatabase, wordIds: readonly string[]): Pr
   );
 }
 
+/** Returns the words of the pack `packId` in rank order. */
+export function readPackWords(database: SqlDatabase, packId: PackId): Promise<Word[]> {
+  return queryJson(database, "SELECT json FROM words WHERE pack_id = ? ORDER BY rank, id", [
+    packId,
+  ]);
+}
+
 /** Returns the words of `level`, commonest first. */
 export function readLevelWords(database: SqlDatabase, level: JlptLevel): Promise<Word[]> {
-  return queryJson(database, "SELECT json FROM words WHERE pack_id = ? ORDER BY rank, id", [
-    `words:${level}`,
-  ]);
+  return readPackWords(database, `words:${level}`);
 }
 
 /** Returns the ids of each pack's words, commonest first, without loading any word. */

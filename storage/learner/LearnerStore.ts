@@ -1,4 +1,4 @@
-import { nullable, number, picklist, type GenericSchema } from "valibot";
+import { nullable, number, picklist, record, string, type GenericSchema } from "valibot";
 
 import { FOREST_IDS } from "../../domain/content";
 import {
@@ -79,6 +79,12 @@ export class LearnerStore extends StoreRegistry {
   readonly clockOffsetMs = this.addValue("clockOffsetMs", number(), 0);
   readonly pendingAnswer = this.addValue("pendingAnswer", nullable(pendingAnswerSchema), null);
   readonly diagnosisDraft = this.addValue("diagnosisDraft", nullable(diagnosisDraftSchema), null);
+  /** The local date on which each unit of the beginner course was first completed, by unit id. */
+  readonly unitCompletionDates = this.addValue(
+    "unitCompletionDates",
+    record(string(), string()),
+    {}
+  );
   /** The forest on the home tab. Null shows the forest of the learner's study path. */
   readonly selectedForestId = this.addValue(
     "selectedForestId",

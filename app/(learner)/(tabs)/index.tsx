@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { BeginnerForest } from "../../../components/beginner/BeginnerForest";
 import { ForestTitle } from "../../../components/forest/ForestTitle";
 import { PersonalForest } from "../../../components/forest/PersonalForest";
 import { RewardCounters } from "../../../components/rewards/RewardCounters";
@@ -13,6 +14,7 @@ export default function ForestScreen(): ReactElement {
   return (
     <TabScreen title={<ForestTitle />} accessory={<RewardCounters />}>
       {forestId === "personal" && plan && <PersonalForest plan={plan} />}
+      {forestId === "beginner" && <BeginnerForest />}
     </TabScreen>
   );
 }

@@ -1,0 +1,30 @@
+import { toRomaji } from "wanakana";
+
+import { foldKatakana } from "../japaneseText";
+import { joinSegmentText, parseSentence } from "../sentence";
+
+const FOREIGN_SOUNDS = { ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo" };
+const MACRON_VOWELS: Record<string, string> = { a: "ā", i: "ī", u: "ū", e: "ē", o: "ō" };
+
+/** Returns the Hepburn romaji of a kana word, with macrons on long vowels. */
+export function romanizeKana(kana: string): string {
+  const phoneticKana = foldKatakana(kana)
+    .replace(/(こんにち|こんばん)は/g, "$1わ")
+    .replace(/を/g, " お ");
+  return toRomaji(phoneticKana, { customRomajiMapping: FOREIGN_SOUNDS })
+    .replace(/[aiueo]-|aa|uu|ee|o[ou]/g, (vowels) => MACRON_VOWELS[vowels.charAt(0)] ?? vowels)
+    .trim();
+}
+
+/** Romanizes the markup of a kana-only sentence. A phrase-final は or へ is a particle. */
+export function romanizeSentence(markup: string): string {
+  return parseSentence(markup)
+    .map((phrase) =>
+      joinSegmentText(phrase)
+        .replace(/は(、?)$/, " わ$1")
+        .replace(/へ(、?)$/, " え$1")
+        .replace(/(.)(です。)$/, "$1 $2")
+    )
+    .map(romanizeKana)
+    .join(" ");
+}
