@@ -33,6 +33,7 @@ export type DailyWork = {
   /** Words introduced or reviewed today. */
   completedCount: number;
   newWordIds: string[];
+  reviewTarget: number;
   /** Due words within today's review target, oldest first. */
   reviewWordIds: string[];
   /** Due words beyond today's review target. */
@@ -115,6 +116,7 @@ export function planDailyWork(input: DailyWorkInput): DailyWork {
     newWordIds: unstartedIds
       .filter(isAvailable)
       .slice(0, Math.max(0, pace.newPerDay - newTodayCount)),
+    reviewTarget,
     reviewWordIds: dueWordIds.slice(0, remainingTarget),
     backlogWordIds: dueWordIds.slice(remainingTarget),
     verificationWordIds: listVerificationWordIds(input, pace),

@@ -27,30 +27,49 @@ async function createChannel(name: string): Promise<void> {
   }
 }
 
+async function hasPermission(): Promise<boolean> {
+  const { granted } = await Notifications.getPermissionsAsync();
+  // Android can block a single channel while the app keeps its permission.
+  const channel =
+    Platform.OS === "android" ? await Notifications.getNotificationChannelAsync(CHANNEL_ID) : null;
+  return granted && channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
+let lastChange = Promise.resolve();
+
+/** Applies changes in call order, so that a slow schedule cannot finish after a later cancel. */
+function enqueueChange(applyChange: () => Promise<void>): Promise<void> {
+  lastChange = lastChange.then(applyChange, applyChange);
+  return lastChange;
+}
+
 export const reminders: Reminders = {
-  hasPermission: async () => (await Notifications.getPermissionsAsync()).granted,
+  hasPermission,
 
   async requestPermission(channelName) {
     // Android 13 shows the permission prompt only once a channel exists.
     await createChannel(channelName);
-    return (await Notifications.requestPermissionsAsync()).granted;
+    await Notifications.requestPermissionsAsync();
+    return hasPermission();
   },
 
-  async scheduleReminder({ hour, minute, title, body }, channelName) {
-    await createChannel(channelName);
-    await Notifications.scheduleNotificationAsync({
-      identifier: NOTIFICATION_ID,
-      content: { title, body },
-      trigger: {
-        type: Notifications.SchedulableTriggerInputTypes.DAILY,
-        hour,
-        minute,
-        channelId: CHANNEL_ID,
-      },
-    });
-  },
+  scheduleReminder: ({ hour, minute, title, body }, channelName) =>
+    enqueueChange(async () => {
+      await createChannel(channelName);
+      await Notifications.scheduleNotificationAsync({
+        identifier: NOTIFICATION_ID,
+        content: { title, body },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DAILY,
+          hour,
+          minute,
+          channelId: CHANNEL_ID,
+        },
+      });
+    }),
 
-  cancelReminder: () => Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID),
+  cancelReminder: () =>
+    enqueueChange(() => Notifications.cancelScheduledNotificationAsync(NOTIFICATION_ID)),
 
   subscribeToTaps(listener) {
     function handleTap(): void {

@@ -6,6 +6,7 @@ import { LearnerLoader } from "../../components/launch/LearnerLoader";
 import { useLearner } from "../../contexts/LearnerContext";
 import { useSession } from "../../contexts/SessionContext";
 import { useAccountLocale } from "../../hooks/useAccountLocale";
+import { useDailyReminder } from "../../hooks/useDailyReminder";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { useSyncOnAppStateChange } from "../../hooks/useSyncOnAppStateChange";
 
@@ -17,6 +18,7 @@ function LearnerStack(): ReactElement {
   const { lastSyncedAt } = useSnapshot(useLearner().store.serverState);
   useAccountLocale();
   useSyncOnAppStateChange();
+  useDailyReminder();
 
   if (lastSyncedAt === null) {
     return <FirstSync />;

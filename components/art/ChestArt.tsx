@@ -15,11 +15,25 @@ const COLORS = {
   metalShade: "#C9952F",
 };
 
-type ChestArtProps = { size: number; isOpen?: boolean };
+type ChestArtProps = {
+  size: number;
+  isOpen?: boolean;
+  /** Draws only this part, so that the two can be animated separately. */
+  part?: "lid" | "base";
+};
 
-export function ChestArt({ size, isOpen = false }: ChestArtProps): ReactElement {
+export function ChestArt({ size, isOpen = false, part }: ChestArtProps): ReactElement {
   return (
     <IconFrame size={size}>
+      {part !== "base" && (isOpen ? <OpenLid /> : <ClosedLid />)}
+      {part !== "lid" && <Base isOpen={isOpen} />}
+    </IconFrame>
+  );
+}
+
+function Base({ isOpen }: { isOpen: boolean }): ReactElement {
+  return (
+    <>
       <Ellipse cx={24} cy={43} rx={22} ry={2} fill="#2B3A22" opacity={0.16} />
       <Path d="M5 24h38v16q0 3-3 3H8q-3 0-3-3z" fill={COLORS.wood} />
       <Path d="M5 32h38v.7H5zM5 37.4h38v.7H5z" fill={COLORS.grain} />
@@ -34,7 +48,6 @@ export function ChestArt({ size, isOpen = false }: ChestArtProps): ReactElement 
       >
         <Circle r={0.8} fill={COLORS.grain} />
       </Instances>
-      {isOpen ? <OpenLid /> : <ClosedLid />}
       <Rect x={4} y={23.5} width={40} height={3.5} rx={1.4} fill="#6B4325" />
       <Rect
         x={19}
@@ -45,7 +58,7 @@ export function ChestArt({ size, isOpen = false }: ChestArtProps): ReactElement 
         fill={COLORS.metal}
       />
       <Path d="M23.2 27.4a1.7 1.7 0 1 1 1.6 0l.5 2.8h-2.6z" fill={COLORS.interior} />
-    </IconFrame>
+    </>
   );
 }
 

@@ -3,15 +3,20 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppearance } from "../../hooks/useAppearance";
-import { CompanionArt } from "../art/CompanionArt";
 import { Touchable } from "../button/Touchable";
+import { IdleCompanion } from "../rewards/IdleCompanion";
 
 export function ForestCompanion({ width }: { width: number }): ReactElement {
   const { t } = useTranslation();
   const { companionId } = useAppearance();
   return (
-    <Touchable aria-label={t("rewards.companions")} onPress={() => router.navigate("/companions")}>
-      <CompanionArt companionId={companionId} width={width} />
+    <Touchable
+      aria-label={t("rewards.chosenCompanion", {
+        name: t(`rewards.companionNames.${companionId}`),
+      })}
+      onPress={() => router.navigate("/companions")}
+    >
+      <IdleCompanion companionId={companionId} width={width} />
     </Touchable>
   );
 }

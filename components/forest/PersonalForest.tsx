@@ -12,6 +12,7 @@ import { Button } from "../button/Button";
 import { Card } from "../card/Card";
 import { ContentGate } from "../status/ContentGate";
 import { Text } from "../text/Text";
+import { AbsenceNotice } from "./AbsenceNotice";
 import { ForestView } from "./ForestView";
 import { TodayCard } from "./TodayCard";
 
@@ -29,8 +30,9 @@ function NextGoalCard(): ReactElement {
   );
 }
 
-function DailyPlan({ plan: { targetLevel: level } }: { plan: Plan }): ReactElement {
+function DailyPlan({ plan }: { plan: Plan }): ReactElement {
   const { t } = useTranslation();
+  const level = plan.targetLevel;
   const work = useDailyWork();
   const { daysToExam, beyondPlanCount } = work.pace;
   const activity = selectNextActivity(work);
@@ -65,6 +67,7 @@ function DailyPlan({ plan: { targetLevel: level } }: { plan: Plan }): ReactEleme
           </Text>
         )}
       </TodayCard>
+      <AbsenceNotice plan={plan} work={work} />
       {daysToExam !== null && daysToExam < 0 && <NextGoalCard />}
     </>
   );

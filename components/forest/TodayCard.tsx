@@ -8,6 +8,8 @@ import { Button, type ButtonProps } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
 import { Card } from "../card/Card";
 import { ProgressRing } from "../progress/ProgressRing";
+import { CheckInButton } from "../rewards/CheckInButton";
+import { SpeciesNotice } from "../rewards/SpeciesNotice";
 import { Text } from "../text/Text";
 
 type TodayCardProps = {
@@ -37,27 +39,33 @@ export function TodayCard({
     detail,
   ];
   return (
-    <Card>
-      <View style={styles.summary}>
-        <View style={styles.texts}>
-          <Text role="heading" variant="title">
-            {remainingCount > 0
-              ? t("forest.today.counts", { newCount, dueCount: reviewCount })
-              : t("forest.today.done")}
-          </Text>
-          <Text variant="footnote" color="foregroundMuted">
-            {details.filter(Boolean).join(" · ")}
-          </Text>
+    <>
+      <Card>
+        <View style={styles.summary}>
+          <View style={styles.texts}>
+            <Text role="heading" variant="title">
+              {remainingCount > 0
+                ? t("forest.today.counts", { newCount, dueCount: reviewCount })
+                : t("forest.today.done")}
+            </Text>
+            <Text variant="footnote" color="foregroundMuted">
+              {details.filter(Boolean).join(" · ")}
+            </Text>
+          </View>
+          <ProgressRing
+            ratio={remainingCount > 0 ? completedCount / (completedCount + remainingCount) : 1}
+            size={56}
+            label={t("forest.today.progress")}
+          />
         </View>
-        <ProgressRing
-          ratio={remainingCount > 0 ? completedCount / (completedCount + remainingCount) : 1}
-          size={56}
-          label={t("forest.today.progress")}
-        />
-      </View>
-      {children}
-      <ButtonRow>{action && <Button {...action} />}</ButtonRow>
-    </Card>
+        {children}
+        <ButtonRow>
+          <CheckInButton />
+          {action && <Button {...action} />}
+        </ButtonRow>
+      </Card>
+      <SpeciesNotice />
+    </>
   );
 }
 

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, { useAnimatedStyle, withSpring } from "react-native-reanimated";
 import { Ellipse, Svg } from "react-native-svg";
 
 import { Radius } from "../../constants/Layout";
@@ -9,12 +8,10 @@ import type { TreeSpecies } from "../../domain/collectibles";
 import type { TreeSize, TreeSummary } from "../../domain/tree";
 import { useColors } from "../../hooks/useColors";
 import { DropArt } from "../art/DropArt";
-import { TreeArt } from "../art/TreeArt";
 import { Touchable } from "../button/Touchable";
 import { Text } from "../text/Text";
+import { GrowingTree } from "./GrowingTree";
 
-/** The drawing's scale at the start of a size. It reaches 1 at the end, so every review shows. */
-const MIN_SCALE = 0.8;
 const BADGE_TOPS = {
   unstarted: "50%",
   sapling: "38%",
@@ -48,10 +45,6 @@ export function TreeButton({
   const { t } = useTranslation();
   const colors = useColors();
   const title = useTreeTitle(index, size);
-  const scale = size === "unstarted" ? 1 : MIN_SCALE + (1 - MIN_SCALE) * growth;
-  const growthStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: withSpring(scale, { duration: 900, dampingRatio: 0.45 }) }],
-  }));
   const dueCount = dueWordIds.length;
 
   return (
@@ -75,9 +68,7 @@ export function TreeButton({
           />
         </Svg>
       )}
-      <Animated.View style={[styles.drawing, growthStyle]}>
-        <TreeArt size={size} species={species} width={width} />
-      </Animated.View>
+      <GrowingTree size={size} growth={growth} species={species} width={width} />
       {dueCount > 0 && (
         <View style={[styles.badge, { top: BADGE_TOPS[size], backgroundColor: colors.badge }]}>
           <DropArt size={13} />
@@ -97,7 +88,6 @@ export function TreeButton({
 
 const styles = StyleSheet.create({
   selection: { position: "absolute", bottom: -6 },
-  drawing: { transformOrigin: "50% 95%" },
   badge: {
     position: "absolute",
     right: 4,

@@ -85,6 +85,9 @@ export class LearnerStore extends StoreRegistry {
     record(string(), string()),
     {}
   );
+  /** The number of unlocked tree species that need no notice. Null until the forest is shown. */
+  readonly seenSpeciesCount = this.addValue("seenSpeciesCount", nullable(number()), null);
+  readonly absenceDismissedOn = this.addValue("absenceDismissedOn", nullable(string()), null);
   /** The forest on the home tab. Null shows the forest of the learner's study path. */
   readonly selectedForestId = this.addValue(
     "selectedForestId",

@@ -9,6 +9,7 @@ import {
   type Verification,
   type WordProgress,
 } from "../../domain/learner";
+import { getClaimKey } from "../../domain/rewards";
 import type { RecordCodec } from "./RecordCollection";
 
 /** `revision` is null until the server acknowledges the event, then the revision that includes it. */
@@ -124,7 +125,7 @@ export const wordTimeCodec: RecordCodec<Verification> = {
 };
 
 export const rewardClaimCodec: RecordCodec<RewardClaim> = {
-  getKey: (record) => `${record.kind}:${record.localDate}`,
+  getKey: (record) => getClaimKey(record.kind, record.localDate),
   encode: (record) => [record.kind, record.localDate, record.fruit, record.shards, record.at],
   decode(value) {
     const fields = readTuple(value);

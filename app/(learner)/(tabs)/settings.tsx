@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { AccountSettings } from "../../../components/account/AccountSettings";
+import { ReminderSettings } from "../../../components/reminders/ReminderSettings";
 import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
 import { PlanSettings } from "../../../components/settings/PlanSettings";
 import { StudySettings } from "../../../components/settings/StudySettings";
@@ -13,6 +14,7 @@ export default function SettingsScreen(): ReactElement {
       <TabScrollContent>
         <PlanSettings />
         <StudySettings />
+        <ReminderSettings />
         <AccountSettings />
       </TabScrollContent>
     </TabScreen>

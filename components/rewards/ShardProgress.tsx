@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { findNextCompanion, SHARDS_PER_COMPANION } from "../../domain/collectibles";
+import { useShardCount } from "../../hooks/useRewards";
+import { CompanionArt } from "../art/CompanionArt";
+import { ShardArt } from "../art/ShardArt";
+import { NOTICE_ART_WIDTH, NoticeCard } from "../card/NoticeCard";
+
+/** The shards collected for the next companion. Renders nothing once all are unlocked. */
+export function ShardProgress(): ReactElement | null {
+  const { t } = useTranslation();
+  const shardCount = useShardCount();
+  const companionId = findNextCompanion(shardCount);
+  if (!companionId) {
+    return null;
+  }
+  const collectedCount = shardCount % SHARDS_PER_COMPANION;
+  return (
+    <NoticeCard
+      art={<CompanionArt companionId={companionId} width={NOTICE_ART_WIDTH} isLocked />}
+      title={t("rewards.nextCompanion", { name: t(`rewards.companionNames.${companionId}`) })}
+      messages={[t("rewards.shardProgress", { collectedCount, total: SHARDS_PER_COMPANION })]}
+    >
+      <View style={styles.shards}>
+        {Array.from({ length: SHARDS_PER_COMPANION }, (_, index) => (
+          <View key={index} style={index >= collectedCount && styles.missing}>
+            <ShardArt size={24} />
+          </View>
+        ))}
+      </View>
+    </NoticeCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  shards: { flexDirection: "row", justifyContent: "space-between" },
+  missing: { opacity: 0.2 },
+});

@@ -1,0 +1,49 @@
+// Both hooks rest at 1. With reduced motion Reanimated skips to that value, so it is the still pose.
+import { useIsFocused } from "expo-router";
+import { useEffect, useRef } from "react";
+import {
+  Easing,
+  useSharedValue,
+  withDelay,
+  withRepeat,
+  withTiming,
+  type SharedValue,
+} from "react-native-reanimated";
+
+/** Returns a value that runs from 0 to 1 repeatedly, only while the screen is focused. */
+export function useLoopProgress(durationMs: number): SharedValue<number> {
+  const isFocused = useIsFocused();
+  const progress = useSharedValue(1);
+  useEffect(() => {
+    if (!isFocused) {
+      return undefined;
+    }
+    progress.set(0);
+    progress.set(withRepeat(withTiming(1, { duration: durationMs, easing: Easing.linear }), -1));
+    // Assigning a plain value cancels the running animation.
+    return () => progress.set(1);
+  }, [progress, isFocused, durationMs]);
+  return progress;
+}
+
+/** Returns a value that runs from 0 to 1 once `value` has increased and the screen is focused. */
+export function useIncreaseProgress(
+  value: number,
+  durationMs: number,
+  delayMs = 0
+): SharedValue<number> {
+  const isFocused = useIsFocused();
+  const progress = useSharedValue(1);
+  const shownValue = useRef(value);
+  useEffect(() => {
+    if (!isFocused) {
+      return;
+    }
+    if (value > shownValue.current) {
+      progress.set(0);
+      progress.set(withDelay(delayMs, withTiming(1, { duration: durationMs })));
+    }
+    shownValue.current = value;
+  }, [progress, isFocused, value, durationMs, delayMs]);
+  return progress;
+}
