@@ -3,6 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CourseSummaryActions } from "../../components/beginner/CourseSummaryActions";
+import { ReminderOffer } from "../../components/reminders/ReminderOffer";
 import { StackScreen } from "../../components/screen/StackScreen";
 import { MissingContentState } from "../../components/status/ContentGate";
 import { QueryStatus } from "../../components/status/QueryStatus";
@@ -72,7 +73,9 @@ function StudyActivity({ activity, source, unitId }: StudyActivityProps): ReactE
           outcomes={outcomes}
           words={material.data.items}
           actions={renderActions()}
-        />
+        >
+          {round.kind === "lesson" && <ReminderOffer />}
+        </RoundSummary>
       )}
     />
   );

@@ -19,8 +19,10 @@ export type LearnerProfile = {
   levels: readonly JlptLevel[];
   forestWordCount: number;
   newPerDay: number;
-  /** The learner studied on each of this many days, up to yesterday. */
+  /** The learner studied on each of this many days, before the missed days. */
   studiedDayCount: number;
+  /** Days without study that end yesterday. */
+  missedDayCount?: number;
   daysToExam: number;
 };
 
@@ -72,9 +74,10 @@ export function populateLearner(
   const { targetLevel, forestWordCount, newPerDay, studiedDayCount, daysToExam } = profile;
   const { wordIds, locale, createId } = sources;
   const now = store.getTime();
+  const elapsedDayCount = studiedDayCount + (profile.missedDayCount ?? 0);
   const sessionTimes = Array.from(
     { length: studiedDayCount },
-    (_, dayIndex) => now - (studiedDayCount - dayIndex) * DAY_MS
+    (_, dayIndex) => now - (elapsedDayCount - dayIndex) * DAY_MS
   );
   const unknownWordIds = wordIds.slice(-forestWordCount);
   const knownWordIds = wordIds.slice(0, -forestWordCount).reverse();
@@ -88,7 +91,7 @@ export function populateLearner(
       goalType: "score",
       goalScore: 100,
       newPerDay,
-      startDate: toLocalDate(now - studiedDayCount * DAY_MS),
+      startDate: toLocalDate(now - elapsedDayCount * DAY_MS),
       reviewBufferDays: REVIEW_BUFFER_DAYS,
       updatedAt: now,
     },

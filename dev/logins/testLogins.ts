@@ -17,6 +17,7 @@ export type TestLogin = { label: string; profile?: LearnerProfile };
 export const TEST_LOGINS: TestLogin[] = [
   { label: "New" },
   { label: "N4, day 45", profile: N4_PROFILE },
+  { label: "Two weeks away", profile: { ...N4_PROFILE, missedDayCount: 14 } },
   { label: "Two years", profile: LARGE_PROFILE },
 ];
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CompanionsSection } from "../../../components/rewards/CompanionsSection";
 import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
 import { StatsSummarySection } from "../../../components/stats/StatsSummarySection";
 
@@ -10,6 +11,7 @@ export default function ProgressScreen(): ReactElement {
     <TabScreen title={t("common.tabs.progress")}>
       <TabScrollContent>
         <StatsSummarySection />
+        <CompanionsSection />
       </TabScrollContent>
     </TabScreen>
   );
