@@ -11,15 +11,15 @@ type Mora = { text: string; start: number; end: number; nextKana: string };
 
 const KANJI_RUN_PATTERN = new RegExp(`(?:${KANJI_CLASS}|[ヶヵ])+`, "gu");
 const MORA_PATTERN = /.[ゃゅょ]?/g;
-const VOICING_GROUPS =
+export const VOICING_GROUPS =
   "かが きぎ くぐ けげ こご さざ しじ すず せぜ そぞ ただ てで とど はばぱ ひびぴ ふぶぷ へべぺ ほぼぽ ちじ つず".split(
     " "
   );
-const CONSONANT_ROWS =
+export const CONSONANT_ROWS =
   "あいうえお かきくけこ がぎぐげご さしすせそ ざじずぜぞ たちつてと だでど なにぬねの はひふへほ ばびぶべぼ ぱぴぷぺぽ まみむめも やゆよわ らりるれろ ゃゅょ".split(
     " "
   );
-const VOWEL_COLUMNS = [
+export const VOWEL_COLUMNS = [
   "あかさたなはまやわ",
   "いきしちにひみ",
   "うくすつぬふむゆ",
@@ -27,7 +27,7 @@ const VOWEL_COLUMNS = [
   "おこそとのほもよ",
 ];
 
-function listOtherMembers(groups: string[], kana: string): string[] {
+export function listOtherMembers(groups: string[], kana: string): string[] {
   const group = groups.find((members) => members.includes(kana)) ?? "";
   return group.split("").filter((member) => member !== kana);
 }

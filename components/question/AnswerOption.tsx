@@ -32,10 +32,16 @@ type AnswerOptionProps = {
   state: OptionState;
   /** Omitted once the question is answered. */
   onPress?: () => void;
+  leading?: ReactNode;
   children: ReactNode;
 };
 
-export function AnswerOption({ state, onPress, children }: AnswerOptionProps): ReactElement {
+export function AnswerOption({
+  state,
+  onPress,
+  leading,
+  children,
+}: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { background, border, text } = OPTION_COLORS[state];
@@ -46,6 +52,7 @@ export function AnswerOption({ state, onPress, children }: AnswerOptionProps): R
       onPress={onPress}
       style={[styles.option, { backgroundColor: colors[background], borderColor: colors[border] }]}
     >
+      {leading}
       <View style={styles.content}>{children}</View>
       {(state === "correct" || state === "incorrect") && (
         <View role="img" aria-label={t(`study.${state}`)}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import type { ColorName } from "../../constants/Colors";
 import type { QuestionOption } from "../../domain/question";
@@ -37,6 +37,7 @@ type AnswerOptionsProps = {
   options: QuestionOption[];
   isGraded?: boolean;
   chosenOption?: QuestionOption;
+  renderLeading?: (optionIndex: number) => ReactNode;
   onChoose: (option: QuestionOption) => void;
 };
 
@@ -44,14 +45,16 @@ export function AnswerOptions({
   options,
   isGraded = false,
   chosenOption,
+  renderLeading,
   onChoose,
 }: AnswerOptionsProps): ReactElement[] {
-  return options.map((option) => {
+  return options.map((option, optionIndex) => {
     const state = isGraded ? getGradedState(option.isCorrect, option === chosenOption) : "idle";
     return (
       <AnswerOption
         key={option.text}
         state={state}
+        leading={renderLeading?.(optionIndex)}
         onPress={isGraded ? undefined : () => onChoose(option)}
       >
         <OptionText

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { MIN_TOUCH_SIZE, Spacing } from "../../constants/Layout";
 import { formatMeanings, getSpelling, type Word } from "../../domain/content";
@@ -11,6 +11,24 @@ import { AudioButton } from "./AudioButton";
 import { ExampleCard } from "./ExampleCard";
 import { WordHeading } from "./WordCard";
 import { WordReading } from "./WordReading";
+
+type CompactWordCardProps = { word: Word; style?: StyleProp<ViewStyle> };
+
+export function CompactWordCard({ word, style }: CompactWordCardProps): ReactElement {
+  const { settings } = useSettings();
+  return (
+    <Card style={[styles.card, style]}>
+      <View style={styles.texts}>
+        <WordReading word={word} size={16} />
+        <JapaneseText size={30}>{getSpelling(word)}</JapaneseText>
+        <Text>{formatMeanings(word)}</Text>
+      </View>
+      <View style={styles.audio}>
+        <AudioButton pronunciation={word} autoplay={settings.autoplayOn} size={MIN_TOUCH_SIZE} />
+      </View>
+    </Card>
+  );
+}
 
 /** Replaces the prompt after an answer: the word alone, or its compact card after a mistake. */
 export function WordRecap({ word, isCorrect }: { word: Word; isCorrect: boolean }): ReactElement {
@@ -30,16 +48,7 @@ export function WordRecap({ word, isCorrect }: { word: Word; isCorrect: boolean 
   }
   return (
     <>
-      <Card style={styles.card}>
-        <View style={styles.texts}>
-          <WordReading word={word} size={16} />
-          <JapaneseText size={30}>{getSpelling(word)}</JapaneseText>
-          <Text>{formatMeanings(word)}</Text>
-        </View>
-        <View style={styles.audio}>
-          <AudioButton pronunciation={word} autoplay={settings.autoplayOn} size={MIN_TOUCH_SIZE} />
-        </View>
-      </Card>
+      <CompactWordCard word={word} />
       <ExampleCard word={word} />
     </>
   );
