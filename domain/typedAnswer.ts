@@ -1,35 +1,13 @@
-import { toKana, toRomaji } from "wanakana";
-
 import { foldKatakana, KANJI_CLASS } from "./japaneseText";
-import { listKanaCandidates } from "./romaji";
+import { expandLongVowels, foldRomajiHomographs, listKanaCandidates } from "./romaji";
 
 export const MAX_TYPED_ANSWER_LENGTH = 100;
 
 const JAPANESE_WORD_PATTERN = new RegExp(`^(?:[ぁ-ゖー]|${KANJI_CLASS})+$`, "u");
 const PUNCTUATION_PATTERN = /[。、.,!?・「」〜~]/g;
-/** Words that end in the particle は, which is pronounced and romanized as "wa". */
-const FINAL_PARTICLE_PATTERN = /(こんにち|こんばん|で|じつ|また|あるい|もしく)は$/;
 
 function removePunctuation(text: string): string {
   return text.normalize("NFKC").replace(PUNCTUATION_PATTERN, "").trim();
-}
-
-/** Writes こーひー as こおひい, so that both spellings of a long vowel compare equal. */
-function expandLongVowels(kana: string): string {
-  return kana.replace(
-    /([ぁ-ゖ])ー/g,
-    (_, previous: string) => previous + toKana(toRomaji(previous).slice(-1))
-  );
-}
-
-/** Merges the kana that one romaji spelling can stand for, such as "zu" for ず and づ. */
-function foldRomajiHomographs(kana: string): string {
-  return kana
-    .replace(FINAL_PARTICLE_PATTERN, "$1わ")
-    .replaceAll("づ", "ず")
-    .replace(/ぢ|でぃ/g, "じ")
-    .replaceAll("てぃ", "ち")
-    .replace(/を|うぉ/g, "お");
 }
 
 /**

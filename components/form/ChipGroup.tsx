@@ -5,9 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { MIN_TOUCH_SIZE, Radius, Spacing } from "../../constants/Layout";
 import { useColors } from "../../hooks/useColors";
 import { Touchable } from "../button/Touchable";
+import { Icon, type IconName } from "../icon/Icon";
 import { Text } from "../text/Text";
 
-export type Chip = { label: string; isSelected: boolean; onPress: () => void };
+export type Chip = { label: string; icon?: IconName; isSelected: boolean; onPress: () => void };
 
 /** A single choice among wrapping pills. `label` names the choice for screen readers. */
 export function ChipGroup({ label, chips }: { label: string; chips: Chip[] }): ReactElement {
@@ -28,7 +29,13 @@ export function ChipGroup({ label, chips }: { label: string; chips: Chip[] }): R
             { backgroundColor: chip.isSelected ? colors.primary : colors.surface },
           ]}
         >
-          <Text variant="subhead" color={chip.isSelected ? "onPrimary" : "foreground"} isCentered>
+          {chip.icon && <Icon name={chip.icon} size={16} />}
+          <Text
+            style={styles.label}
+            variant="subhead"
+            color={chip.isSelected ? "onPrimary" : "foreground"}
+            isCentered
+          >
             {chip.label}
           </Text>
         </Touchable>
@@ -42,8 +49,11 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: MIN_TOUCH_SIZE,
     flexShrink: 1,
-    justifyContent: "center",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: Spacing.tiny,
     paddingHorizontal: Spacing.large,
     borderRadius: Radius.pill,
   },
+  label: { flexShrink: 1 },
 });

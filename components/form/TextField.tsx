@@ -8,33 +8,38 @@ import { ErrorText } from "./ErrorText";
 
 type TextFieldProps = TextInputProps & { label: string; error?: string };
 
-export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
+/** A text input in the app's style, without a visible label. */
+export function BaseTextInput({ style, ...props }: TextInputProps): ReactElement {
   const colors = useColors();
   // A line height would push the text off centre on iOS.
   const { fontFamily, fontSize } = useTextStyle("body");
+  return (
+    <TextInput
+      autoCapitalize="none"
+      autoCorrect={false}
+      maxFontSizeMultiplier={1.5}
+      selectionColor={colors.primary}
+      placeholderTextColor={colors.foregroundMuted}
+      style={[
+        styles.input,
+        { fontFamily, fontSize, color: colors.foreground, backgroundColor: colors.surface },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+export function TextField({ label, error, style, ...props }: TextFieldProps): ReactElement {
+  const colors = useColors();
   return (
     <View style={styles.field}>
       <Text variant="footnote" color="foregroundMuted">
         {label}
       </Text>
-      <TextInput
+      <BaseTextInput
         aria-label={label}
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxFontSizeMultiplier={1.5}
-        selectionColor={colors.primary}
-        placeholderTextColor={colors.foregroundMuted}
-        style={[
-          styles.input,
-          {
-            fontFamily,
-            fontSize,
-            color: colors.foreground,
-            backgroundColor: colors.surface,
-            borderColor: error ? colors.error : colors.outline,
-          },
-          style,
-        ]}
+        style={[{ borderColor: error ? colors.error : colors.outline }, style]}
         {...props}
       />
       <ErrorText message={error} />

@@ -1,7 +1,7 @@
 import type { SqlDatabase } from "../../services/sqlDatabase";
 
 /** Raise it with any change to the tables or to the JSON in them. The cache is then rebuilt. */
-const SCHEMA_VERSION = 1;
+const SCHEMA_VERSION = 2;
 
 const WORD_COLUMNS = `(
   id TEXT PRIMARY KEY,
@@ -30,6 +30,8 @@ const COLUMNS_BY_TABLE = {
 const INDEXES = [
   "words_by_rank ON words (pack_id, rank, id)",
   "words_by_part_of_speech ON words (part_of_speech, pack_id, rank)",
+  // A covering index: a search scans it instead of the much wider table.
+  "words_by_search_text ON words (search_text, id)",
 ];
 
 /** Removes all cached content. */

@@ -1,15 +1,7 @@
 import { listForms, type Word } from "../../domain/content";
-import { normalizeSearchText } from "../../domain/search";
+import { createSearchText } from "../../domain/search";
 import type { SqlDatabase, SqlStatement } from "../../services/sqlDatabase";
 import { createPackStatement, type ForestOutline, type Pack, type PackId } from "./packs";
-
-/** Encloses every term of the `search_text` column, so that a query can match a whole term. */
-export const SEARCH_TERM_SEPARATOR = "|";
-
-function createSearchText(word: Word): string {
-  const terms = new Set([...listForms(word), ...word.meanings]);
-  return normalizeSearchText(["", ...terms, ""].join(SEARCH_TERM_SEPARATOR));
-}
 
 function createWordRemovalStatements(packId: PackId): SqlStatement[] {
   return [
@@ -54,7 +46,7 @@ export function stageWords(
     word.kanji,
     listForms(word),
     word.audioUrl,
-    createSearchText(word),
+    createSearchText(word, locale),
     word,
   ]);
   return database.executeTransaction([

@@ -1,0 +1,74 @@
+import type { LegendListRef } from "@legendapp/list/react-native";
+import type { ReactElement, Ref } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Spacing } from "../../constants/Layout";
+import { isJlptLevel, JLPT_LEVELS } from "../../domain/content";
+import { useContentIndex } from "../../hooks/useContentQuery";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
+import { useWordSearch, type WordFilter } from "../../hooks/useWordBrowser";
+import { ErrorText } from "../form/ErrorText";
+import { useTabBarInset } from "../screen/TabScreen";
+import { LoadingState } from "../status/LoadingState";
+import { MessageState } from "../status/MessageState";
+import { Text } from "../text/Text";
+import { WordList } from "../word/WordList";
+
+function MissingLevelsNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const { data: index } = useContentIndex();
+  const missingLevels = JLPT_LEVELS.filter((level) => !index?.packs.has(`words:${level}`));
+  return missingLevels.length === 0 ? null : (
+    <Text variant="footnote" color="accent">
+      {t("words.missingLevels", { levels: missingLevels.join(", ") })}
+    </Text>
+  );
+}
+
+type WordResultsProps = {
+  filter: WordFilter;
+  searchText: string;
+  listRef: Ref<LegendListRef>;
+  onClearFilter: () => void;
+};
+
+export function WordResults({
+  filter,
+  searchText,
+  listRef,
+  onClearFilter,
+}: WordResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const bottomInset = useTabBarInset();
+  const { wordIds, error } = useWordSearch(filter, searchText);
+  const errorMessage = useErrorMessage(error);
+  if (!wordIds) {
+    return errorMessage ? <ErrorText message={errorMessage} isCentered /> : <LoadingState />;
+  }
+
+  const emptyReason = searchText.trim() === "" ? "noWords" : "noMatches";
+  const header = (
+    <View style={styles.header}>
+      {wordIds.length > 0 && (
+        <Text aria-live="polite" variant="sectionHeader" color="foregroundMuted">
+          {t("common.wordCount", { count: wordIds.length })}
+        </Text>
+      )}
+      {!isJlptLevel(filter) && filter !== "beginner" && <MissingLevelsNote />}
+      <ErrorText message={errorMessage} />
+      {wordIds.length === 0 && (
+        <MessageState
+          title={t(`words.${emptyReason}.title`)}
+          message={t(`words.${emptyReason}.message`)}
+          actions={
+            filter === "all" ? [] : [{ label: t("words.filter.clear"), onPress: onClearFilter }]
+          }
+        />
+      )}
+    </View>
+  );
+  return <WordList ref={listRef} wordIds={wordIds} header={header} bottomInset={bottomInset} />;
+}
+
+const styles = StyleSheet.create({ header: { paddingHorizontal: Spacing.tiny } });
