@@ -5,7 +5,9 @@ import type { Network } from "../services/network";
 import { ApiError, ConnectionError } from "./errors";
 import type { ErrorResponse, paths } from "./schema.generated";
 
-const REQUEST_TIMEOUT_MS = 8000;
+export const REQUEST_TIMEOUT_MS = 8000;
+/** An export holds every answer: several megabytes after two years. */
+const EXPORT_TIMEOUT_MS = 60_000;
 
 export type ApiClient = Client<paths> & { getAudioSource: (audioUrl: string) => AudioSource };
 
@@ -15,7 +17,7 @@ export type ApiClientOptions = {
   token?: string;
   /** The app's clock. The server refuses an upload from a wrong clock before it stores anything. */
   getTime?: () => number;
-  /** Receives the server's clock from every response. */
+  /** Receives the server's clock from every response that is certain to be fresh. */
   onServerTime?: (serverTime: number) => void;
   /** Called after every request, with its error or with null. */
   onSettled?: (error: ApiError | ConnectionError | null) => void;
@@ -27,12 +29,15 @@ async function fetchText(
   fetch: Network["fetch"]
 ): Promise<{ response: Response; text: string }> {
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+  const timeoutMs = request.url.endsWith("/account/export")
+    ? EXPORT_TIMEOUT_MS
+    : REQUEST_TIMEOUT_MS;
+  const timer = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(request, { signal: controller.signal });
     return { response, text: await response.text() };
   } catch (cause) {
-    throw new ConnectionError(`The request failed or exceeded ${REQUEST_TIMEOUT_MS} ms`, { cause });
+    throw new ConnectionError(`The request failed or exceeded ${timeoutMs} ms`, { cause });
   } finally {
     clearTimeout(timer);
   }
@@ -54,8 +59,9 @@ async function sendRequest(
       `The response with status ${response.status} has no X-Server-Time header`
     );
   }
-  // The header is stale when the app was suspended before it read the response.
-  if (Date.now() - startedAt <= REQUEST_TIMEOUT_MS) {
+  // The header is stale when the app was suspended before it read the response, and can be stale
+  // when the platform's HTTP cache supplied a revalidated response.
+  if (Date.now() - startedAt <= REQUEST_TIMEOUT_MS && !response.headers.has("ETag")) {
     onServerTime?.(Number(serverTime));
   }
   if (!response.ok) {

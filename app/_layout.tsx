@@ -1,15 +1,19 @@
-import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import {
+  DarkTheme,
+  DefaultTheme,
+  Stack,
+  ThemeProvider,
+  type ErrorBoundaryProps,
+} from "expo-router";
 import { hideAsync as hideSplashScreen } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, type ReactElement } from "react";
 import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 
-import { LocaleProvider } from "../contexts/LocaleContext";
-import { QueryProvider } from "../contexts/QueryProvider";
-import { SessionProvider, useSession } from "../contexts/SessionContext";
+import { AppProviders } from "../components/launch/AppProviders";
+import { CrashScreen } from "../components/launch/CrashScreen";
+import { useSession } from "../contexts/SessionContext";
 import { useColors } from "../hooks/useColors";
-import { useLaunchState } from "../hooks/useLaunchState";
 
 function RootStack(): ReactElement {
   const { session } = useSession();
@@ -32,20 +36,19 @@ function RootStack(): ReactElement {
   );
 }
 
-export default function RootLayout(): ReactElement | null {
-  const launchState = useLaunchState();
-  if (!launchState) {
-    return null;
-  }
+/** Replaces the whole layout after a render error, so it needs providers of its own. */
+export function ErrorBoundary(props: ErrorBoundaryProps): ReactElement {
   return (
-    <GestureHandlerRootView>
-      <QueryProvider>
-        <LocaleProvider initialLocale={launchState.locale}>
-          <SessionProvider initialSession={launchState.session}>
-            <RootStack />
-          </SessionProvider>
-        </LocaleProvider>
-      </QueryProvider>
-    </GestureHandlerRootView>
+    <AppProviders>
+      <CrashScreen {...props} />
+    </AppProviders>
+  );
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <RootStack />
+    </AppProviders>
   );
 }

@@ -7,6 +7,7 @@ import { useSession } from "../contexts/SessionContext";
 import { prepareContentCache } from "../storage/content/schema";
 import type { Session } from "../storage/deviceState";
 import { openLearnerStore } from "../storage/learner/openLearnerStore";
+import { eraseLocalData } from "../sync/accountDeletion";
 import { startLearnerRuntime, type LearnerRuntime } from "../sync/learnerRuntime";
 import { CONTENT_QUERY_KEY } from "./useContentQuery";
 
@@ -18,7 +19,14 @@ export function useLearnerLoader({ token, user }: Session): LoaderState {
   const queryClient = useQueryClient();
   const { endSession } = useSession();
   const [state, setState] = useState<LoaderState>({});
-  const handleSessionRefused = useEffectEvent(() => endSession("refused"));
+  const handleSessionRefused = useEffectEvent(async (runtime: LearnerRuntime | undefined) => {
+    if (runtime?.store.isDeletionUnconfirmed.getSnapshot()) {
+      await eraseLocalData(runtime, services, user.id);
+      endSession("deleted");
+    } else {
+      endSession("refused");
+    }
+  });
 
   useEffect(() => {
     let runtime: LearnerRuntime | undefined;
@@ -39,7 +47,7 @@ export function useLearnerLoader({ token, user }: Session): LoaderState {
         database,
         token,
         // A late 401 for this token must not end a newer session.
-        onSessionRefused: () => !isCancelled && handleSessionRefused(),
+        onSessionRefused: () => !isCancelled && void handleSessionRefused(runtime),
         onContentChanged: () =>
           void queryClient.invalidateQueries({ queryKey: [CONTENT_QUERY_KEY] }),
       });

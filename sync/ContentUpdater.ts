@@ -57,7 +57,7 @@ export class ContentUpdater {
     return this.lastRun;
   }
 
-  private async findOutdatedPack(): Promise<PackId | undefined> {
+  private async findOutdatedPack(downloadedIds: Set<PackId>): Promise<PackId | undefined> {
     const { database, store } = this.dependencies;
     const installedPacks = await listInstalledPacks(database);
     const serverState = store.serverState.getSnapshot();
@@ -65,8 +65,9 @@ export class ContentUpdater {
     const isOutdated = (packId: PackId): boolean => {
       const version = serverState.contentVersions[packId];
       const pack = installedPacks.find(({ id }) => id === packId);
-      // A pack can be newer than the last pull, when an import ran between the two.
-      return version !== undefined && (pack?.locale !== this.locale || pack.version < version);
+      // A download returns another version when the content changed after the last pull.
+      const isCurrent = pack?.version === version || downloadedIds.has(packId);
+      return version !== undefined && (pack?.locale !== this.locale || !isCurrent);
     };
     this.requestedPackIds = this.requestedPackIds.filter(
       (packId) => isOutdated(packId) || serverState.lastSyncedAt === null
@@ -78,12 +79,14 @@ export class ContentUpdater {
 
   private async downloadOutdatedPacks(): Promise<void> {
     const { api, database, onPackInstalled, onError } = this.dependencies;
+    const downloadedIds = new Set<PackId>();
     try {
       for (
-        let packId = await this.findOutdatedPack();
+        let packId = await this.findOutdatedPack(downloadedIds);
         packId && this.locale;
-        packId = await this.findOutdatedPack()
+        packId = await this.findOutdatedPack(downloadedIds)
       ) {
+        downloadedIds.add(packId);
         this.status.set("downloading");
         await downloadPack({ api, database, locale: this.locale }, packId);
         onPackInstalled();

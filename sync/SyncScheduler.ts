@@ -9,6 +9,8 @@ const MAX_RETRY_DELAY_MS = MINUTE_MS;
 /** Runs one sync at a time: on request, shortly after a change, and with backoff after a failure. */
 export class SyncScheduler {
   readonly isSyncing = new Observable(false);
+  /** Why the last sync failed, or null. */
+  readonly lastError = new Observable<unknown>(null);
   private readonly runSync: () => Promise<void>;
   private timer: ReturnType<typeof setTimeout> | undefined;
   private lastRun = Promise.resolve();
@@ -55,7 +57,9 @@ export class SyncScheduler {
     try {
       await this.runSync();
       this.failureCount = 0;
-    } catch {
+      this.lastError.set(null);
+    } catch (error) {
+      this.lastError.set(error);
       this.cancelScheduledSync();
       this.scheduleSync(
         Math.min(MAX_RETRY_DELAY_MS, FIRST_RETRY_DELAY_MS * 2 ** this.failureCount)

@@ -4,6 +4,7 @@ import type { Services } from "../services/Services";
 import type { SqlDatabase } from "../services/sqlDatabase";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
 import { Observable } from "../storage/Observable";
+import { AudioPrefetcher } from "./AudioPrefetcher";
 import { ContentUpdater } from "./ContentUpdater";
 import { createLearnerApi } from "./learnerApi";
 import { synchronizeStore } from "./synchronize";
@@ -24,7 +25,7 @@ export type LearnerRuntime = {
 };
 
 type RuntimeOptions = {
-  services: Pick<Services, "apiBaseUrl" | "network" | "errorReporter">;
+  services: Pick<Services, "apiBaseUrl" | "network" | "errorReporter" | "audioFiles">;
   store: LearnerStore;
   database: SqlDatabase;
   token: string;
@@ -46,7 +47,7 @@ export function startLearnerRuntime({
   onSessionRefused,
   onContentChanged,
 }: RuntimeOptions): LearnerRuntime {
-  const { apiBaseUrl, network, errorReporter } = services;
+  const { apiBaseUrl, network, errorReporter, audioFiles } = services;
   const isOffline = new Observable(false);
   const scheduler = new SyncScheduler(runSync);
   const api = createLearnerApi(store, {
@@ -61,6 +62,13 @@ export function startLearnerRuntime({
     database,
     store,
     onPackInstalled: onContentChanged,
+    onError: reportUnexpectedError,
+  });
+  const audio = new AudioPrefetcher({
+    api,
+    database,
+    store,
+    audioFiles,
     onError: reportUnexpectedError,
   });
 
@@ -91,11 +99,14 @@ export function startLearnerRuntime({
       reportUnexpectedError(error);
       throw error;
     }
+    if (store.isDeletionUnconfirmed.getSnapshot()) {
+      store.isDeletionUnconfirmed.set(false);
+    }
     // The sync's own writes have scheduled another one.
     if (!channels.some((channel) => channel.hasUnsyncedRecords())) {
       scheduler.cancelScheduledSync();
     }
-    void content.updatePacks();
+    void content.updatePacks().then(() => audio.prefetchRecordings());
   }
 
   const unsubscribeFunctions = [
@@ -108,7 +119,7 @@ export function startLearnerRuntime({
   async function stop(): Promise<void> {
     unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe());
     scheduler.stop();
-    await Promise.all([store.queue.close(), content.setLocale(null)]);
+    await Promise.all([store.queue.close(), content.setLocale(null), audio.stop()]);
   }
 
   return { store, database, api, scheduler, content, isOffline, stop };

@@ -8,7 +8,9 @@ export async function pullChanges(store: LearnerStore, api: ApiClient): Promise<
   store.progress.mergePulled(changes.progress);
   store.memberships.mergePulled(changes.memberships);
   store.verifications.mergePulled(changes.verifications);
-  store.rewardClaims.mergePulled(changes.rewardClaims);
+  // The server's claim always wins. Skipping it would lose it when a clock correction later moves
+  // the unsynced claim to another date, because no upload then names the original date.
+  store.rewardClaims.put(changes.rewardClaims, null);
   store.mockTests.mergePulled(changes.mockTests);
   store.gameScores.mergePulled(changes.gameScores);
   store.diagnosis.mergePulled(changes.diagnosis ? [changes.diagnosis] : []);

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
 import { useSession } from "../../contexts/SessionContext";
+import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { ScreenFrame } from "../screen/ScreenFrame";
 import { LoadingState } from "../status/LoadingState";
@@ -14,13 +15,15 @@ export function FirstSync(): ReactElement {
   const learner = useLearner();
   const { endSession } = useSession();
   const isOffline = useSnapshot(learner.isOffline);
+  const syncErrorMessage = useErrorMessage(useSnapshot(learner.scheduler.lastError));
+  const errorMessage = isOffline ? t("common.errors.connection") : syncErrorMessage;
   const isSyncing = useSnapshot(learner.scheduler.isSyncing);
   return (
     <ScreenFrame>
-      {isOffline ? (
+      {errorMessage ? (
         <MessageState
           title={t("common.store.restoring")}
-          message={t("common.errors.connection")}
+          message={errorMessage}
           actions={[
             {
               label: t("common.retry"),

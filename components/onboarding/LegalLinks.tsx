@@ -5,14 +5,14 @@ import { Linking, StyleSheet, View } from "react-native";
 import { useServices } from "../../contexts/ServicesContext";
 import { Button } from "../button/Button";
 
-const PAGES = ["terms", "privacy"] as const;
+export const LEGAL_PAGES = ["terms", "privacy"] as const;
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslation();
   const { apiBaseUrl } = useServices();
   return (
     <View style={styles.links}>
-      {PAGES.map((page) => (
+      {LEGAL_PAGES.map((page) => (
         <Button
           key={page}
           variant="plain"

@@ -1,4 +1,4 @@
-import { nullable, number, picklist, record, string, type GenericSchema } from "valibot";
+import { boolean, nullable, number, picklist, record, string, type GenericSchema } from "valibot";
 
 import { FOREST_IDS } from "../../domain/content";
 import {
@@ -77,6 +77,8 @@ export class LearnerStore extends StoreRegistry {
   readonly serverState = this.addValue("serverState", serverStateSchema, INITIAL_SERVER_STATE);
   /** Server time minus device time, or 0 while the device clock is close enough. */
   readonly clockOffsetMs = this.addValue("clockOffsetMs", number(), 0);
+  /** A request to delete the account got no response, and no sync has succeeded since. */
+  readonly isDeletionUnconfirmed = this.addValue("isDeletionUnconfirmed", boolean(), false);
   readonly pendingAnswer = this.addValue("pendingAnswer", nullable(pendingAnswerSchema), null);
   readonly diagnosisDraft = this.addValue("diagnosisDraft", nullable(diagnosisDraftSchema), null);
   /** The local date on which each unit of the beginner course was first completed, by unit id. */

@@ -20,7 +20,7 @@ import { SINGLETON_KEY } from "./schemaCodecs";
 
 export type PlanInput = Omit<Plan, "startDate" | "reviewBufferDays" | "updatedAt">;
 
-function readPersonalForest(store: LearnerStore): PersonalForest {
+export function readPersonalForest(store: LearnerStore): PersonalForest {
   return { memberships: store.memberships.list(), progress: store.progress.getSnapshot() };
 }
 

@@ -1,8 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AboutSettings } from "../../../components/account/AboutSettings";
 import { AccountSettings } from "../../../components/account/AccountSettings";
 import { ReminderSettings } from "../../../components/reminders/ReminderSettings";
+import { SyncSettings } from "../../../components/account/SyncSettings";
 import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
 import { PlanSettings } from "../../../components/settings/PlanSettings";
 import { StudySettings } from "../../../components/settings/StudySettings";
@@ -15,7 +17,9 @@ export default function SettingsScreen(): ReactElement {
         <PlanSettings />
         <StudySettings />
         <ReminderSettings />
+        <SyncSettings />
         <AccountSettings />
+        <AboutSettings />
       </TabScrollContent>
     </TabScreen>
   );
