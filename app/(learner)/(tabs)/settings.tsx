@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { AboutSettings } from "../../../components/account/AboutSettings";
 import { AccountSettings } from "../../../components/account/AccountSettings";
-import { ReminderSettings } from "../../../components/reminders/ReminderSettings";
 import { SyncSettings } from "../../../components/account/SyncSettings";
+import { ReminderSettings } from "../../../components/reminders/ReminderSettings";
 import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
 import { PlanSettings } from "../../../components/settings/PlanSettings";
 import { StudySettings } from "../../../components/settings/StudySettings";
