@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 
 import { registerApp } from "../registerApp";
 import type { Services } from "../services/Services";
+import { FakeStoreSheet } from "./billing/FakeStoreSheet";
 import { createTestLoginShell } from "./logins/TestLoginShell";
 
 // Required lazily: each module imports packages that fail to load on the other platform.
@@ -12,4 +13,9 @@ const baseServices: Services =
     : require("./createPhoneServices").createPhoneServices();
 
 const { services, TestLoginShell } = createTestLoginShell(baseServices);
-registerApp(services, TestLoginShell);
+registerApp(services, ({ children }) => (
+  <TestLoginShell>
+    {children}
+    <FakeStoreSheet />
+  </TestLoginShell>
+));

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { Random } from "../domain/random";
 import type { AudioFiles } from "./audioFiles";
 import type { AudioPlayer } from "./audioPlayer";
+import type { Billing } from "./billing";
 import type { DateTimePickerProps } from "./DateTimePicker";
 import type { Dialogs } from "./dialogs";
 import type { ErrorReporter } from "./errorReporter";
@@ -29,6 +30,7 @@ export type Services = {
   /** The device's preferred languages as BCP 47 tags. */
   listLanguageTags: () => string[];
   identityProviders: IdentityProvider[];
+  billing: Billing;
   errorReporter: ErrorReporter;
   audioFiles: AudioFiles;
   audioPlayer: AudioPlayer;

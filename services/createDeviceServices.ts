@@ -5,6 +5,7 @@ import * as SecureStore from "expo-secure-store";
 
 import { audioFiles } from "./audioFiles";
 import { audioPlayer } from "./audioPlayer";
+import { billing } from "./billing";
 import { DateTimePicker } from "./DateTimePicker";
 import { dialogs } from "./dialogs";
 import { createErrorReporter } from "./errorReporter";
@@ -34,6 +35,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
       webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
       iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
     }),
+    billing,
     errorReporter: createErrorReporter(process.env.EXPO_PUBLIC_SENTRY_DSN),
     audioFiles,
     audioPlayer,

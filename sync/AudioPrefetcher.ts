@@ -1,4 +1,4 @@
-import { REQUEST_TIMEOUT_MS, type ApiClient } from "../api/client";
+import type { ApiClient } from "../api/client";
 import { listUpcomingWordIds } from "../domain/upcomingWords";
 import type { AudioFiles } from "../services/audioFiles";
 import type { SqlDatabase } from "../services/sqlDatabase";
@@ -6,6 +6,7 @@ import { readFreeAudioUrls } from "../storage/content/freeAudioUrls";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
 import { readPersonalForest } from "../storage/learner/profile";
 import { SINGLETON_KEY } from "../storage/learner/schemaCodecs";
+import { storeRecording } from "./storeRecording";
 
 /** This many failures indicate a lost connection or a full disk, not a missing file. */
 const MAX_FAILURES_PER_RUN = 3;
@@ -26,9 +27,8 @@ export class AudioPrefetcher {
   /** Saves a file system call per recording in later runs. */
   private readonly storedUrls = new Set<string>();
   private readonly failureCounts = new Map<string, number>();
-  private activeDownload: AbortController | undefined;
+  private readonly controller = new AbortController();
   private lastRun = Promise.resolve();
-  private isStopped = false;
 
   constructor(dependencies: Dependencies) {
     this.dependencies = dependencies;
@@ -44,9 +44,17 @@ export class AudioPrefetcher {
 
   /** No recording is written after the promise resolves. */
   stop(): Promise<void> {
-    this.isStopped = true;
-    this.activeDownload?.abort();
+    this.controller.abort();
     return this.lastRun;
+  }
+
+  listUpcomingUrls(): Promise<string[]> {
+    const { database, store } = this.dependencies;
+    const newPerDay = store.plan.get(SINGLETON_KEY)?.newPerDay ?? 0;
+    return readFreeAudioUrls(database, {
+      wordIds: listUpcomingWordIds(readPersonalForest(store), newPerDay, store.getTime()),
+      includesBeginnerForest: store.settings.get(SINGLETON_KEY)?.studyPath === "beginner",
+    });
   }
 
   private getFailureCount(audioUrl: string): number {
@@ -55,54 +63,31 @@ export class AudioPrefetcher {
 
   /** Recordings that have failed come last, so that they cannot block the others. */
   private async listMissingUrls(): Promise<string[]> {
-    const { database, store } = this.dependencies;
-    const newPerDay = store.plan.get(SINGLETON_KEY)?.newPerDay ?? 0;
-    const audioUrls = await readFreeAudioUrls(database, {
-      wordIds: listUpcomingWordIds(readPersonalForest(store), newPerDay, store.getTime()),
-      includesBeginnerForest: store.settings.get(SINGLETON_KEY)?.studyPath === "beginner",
-    });
-    return audioUrls
+    return (await this.listUpcomingUrls())
       .filter((audioUrl) => !this.storedUrls.has(audioUrl))
       .sort((first, second) => this.getFailureCount(first) - this.getFailureCount(second));
   }
 
   private async downloadMissingRecordings(): Promise<void> {
+    const { signal } = this.controller;
     if (
-      this.isStopped ||
+      signal.aborted ||
       (await this.dependencies.audioFiles.getAvailableBytes()) < MIN_AVAILABLE_BYTES
     ) {
       return;
     }
     let failureCount = 0;
     for (const audioUrl of await this.listMissingUrls()) {
-      if (this.isStopped || failureCount === MAX_FAILURES_PER_RUN) {
+      if (signal.aborted || failureCount === MAX_FAILURES_PER_RUN) {
         return;
       }
       try {
-        await this.storeRecording(audioUrl);
+        await storeRecording(this.dependencies, audioUrl, signal);
         this.storedUrls.add(audioUrl);
       } catch {
         this.failureCounts.set(audioUrl, this.getFailureCount(audioUrl) + 1);
         failureCount += 1;
       }
-    }
-  }
-
-  private async storeRecording(audioUrl: string): Promise<void> {
-    const { api, audioFiles } = this.dependencies;
-    const controller = new AbortController();
-    this.activeDownload = controller;
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
-    try {
-      if (!(await audioFiles.findRecording(audioUrl))) {
-        await audioFiles.downloadRecording(
-          audioUrl,
-          api.getAudioSource(audioUrl),
-          controller.signal
-        );
-      }
-    } finally {
-      clearTimeout(timer);
     }
   }
 }

@@ -6,7 +6,9 @@ import type { LearnerStore } from "../storage/learner/LearnerStore";
 import { Observable } from "../storage/Observable";
 import { AudioPrefetcher } from "./AudioPrefetcher";
 import { ContentUpdater } from "./ContentUpdater";
+import { ForestDownloader } from "./ForestDownloader";
 import { createLearnerApi } from "./learnerApi";
+import { PurchaseVerifier } from "./PurchaseVerifier";
 import { synchronizeStore } from "./synchronize";
 import { SyncScheduler } from "./SyncScheduler";
 import { createUploadChannels } from "./uploadChannels";
@@ -18,6 +20,8 @@ export type LearnerRuntime = {
   api: ApiClient;
   scheduler: SyncScheduler;
   content: ContentUpdater;
+  downloader: ForestDownloader;
+  purchases: PurchaseVerifier;
   /** True from a lost connection or a failed request until the next request that succeeds. */
   isOffline: Observable<boolean>;
   /** Ends the background work. Nothing is written after the promise resolves. */
@@ -25,7 +29,7 @@ export type LearnerRuntime = {
 };
 
 type RuntimeOptions = {
-  services: Pick<Services, "apiBaseUrl" | "network" | "errorReporter" | "audioFiles">;
+  services: Pick<Services, "apiBaseUrl" | "network" | "errorReporter" | "audioFiles" | "billing">;
   store: LearnerStore;
   database: SqlDatabase;
   token: string;
@@ -47,7 +51,7 @@ export function startLearnerRuntime({
   onSessionRefused,
   onContentChanged,
 }: RuntimeOptions): LearnerRuntime {
-  const { apiBaseUrl, network, errorReporter, audioFiles } = services;
+  const { apiBaseUrl, network, errorReporter, audioFiles, billing } = services;
   const isOffline = new Observable(false);
   const scheduler = new SyncScheduler(runSync);
   const api = createLearnerApi(store, {
@@ -57,19 +61,19 @@ export function startLearnerRuntime({
     onSettled: handleSettledRequest,
   });
   const channels = createUploadChannels(store, api);
-  const content = new ContentUpdater({
-    api,
-    database,
-    store,
-    onPackInstalled: onContentChanged,
-    onError: reportUnexpectedError,
+  const dependencies = { api, database, store, audioFiles, onError: reportUnexpectedError };
+  const content = new ContentUpdater({ ...dependencies, onPackInstalled: onContentChanged });
+  const audio = new AudioPrefetcher(dependencies);
+  const downloader = new ForestDownloader({
+    ...dependencies,
+    content,
+    listPrefetchedUrls: () => audio.listUpcomingUrls(),
+    onContentChanged,
   });
-  const audio = new AudioPrefetcher({
-    api,
-    database,
-    store,
-    audioFiles,
-    onError: reportUnexpectedError,
+  const purchases = new PurchaseVerifier({
+    ...dependencies,
+    billing,
+    onGranted: () => void scheduler.syncNow(),
   });
 
   function reportUnexpectedError(error: unknown): void {
@@ -106,11 +110,15 @@ export function startLearnerRuntime({
     if (!channels.some((channel) => channel.hasUnsyncedRecords())) {
       scheduler.cancelScheduledSync();
     }
-    void content.updatePacks().then(() => audio.prefetchRecordings());
+    void purchases.verifyUnfinishedTransactions();
+    void content
+      .updatePacks()
+      .then(() => Promise.all([audio.prefetchRecordings(), downloader.resumeDownloads()]));
   }
 
   const unsubscribeFunctions = [
     ...channels.map((channel) => channel.subscribe(() => scheduler.scheduleSync())),
+    billing.subscribeToTransactions(() => void purchases.verifyUnfinishedTransactions()),
     network.subscribe((isConnected) =>
       isConnected ? void scheduler.syncNow() : isOffline.set(true)
     ),
@@ -119,8 +127,13 @@ export function startLearnerRuntime({
   async function stop(): Promise<void> {
     unsubscribeFunctions.splice(0).forEach((unsubscribe) => unsubscribe());
     scheduler.stop();
-    await Promise.all([store.queue.close(), content.setLocale(null), audio.stop()]);
+    await Promise.all([
+      store.queue.close(),
+      content.setLocale(null),
+      audio.stop(),
+      downloader.stop(),
+    ]);
   }
 
-  return { store, database, api, scheduler, content, isOffline, stop };
+  return { store, database, api, scheduler, content, downloader, purchases, isOffline, stop };
 }

@@ -63,6 +63,14 @@ export class FakeServer {
       ...account.listChanges(this.getTime()),
       contentVersions: this.contentVersions,
     }),
+    "POST /billing/verify": ({ account, body }) => {
+      const [, , userId, , expiresAt] = body.receipt.split(":");
+      if (userId !== account.user.id) {
+        return createErrorResponse(409, "receipt_belongs_to_other_account");
+      }
+      account.vipExpiresAt = Math.max(account.vipExpiresAt ?? 0, Number(expiresAt));
+      return account.getVipStatus(this.getTime());
+    },
     "GET /words": ({ query }) => this.getWordPage(query),
     "GET /forests": ({ query }) => readSnapshotFile(`${query.locale}/forests`),
     "GET /kanji": ({ query }) => readSnapshotFile(`${query.locale}/kanji`),

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createFakeBilling, type FakeOutcome } from "../../dev/billing/fakeBilling";
 import { createMemoryStorage } from "../../dev/memoryStorage";
 import { openSqlJsDatabase } from "../../dev/node/sqlJsDatabase";
 import { createSeededRandom } from "../../dev/seededRandom";
@@ -16,6 +17,7 @@ export class TestDevice {
   storedValues = new Map<string, string>();
   recordings = new Map<string, StoredRecording>();
   database = openSqlJsDatabase();
+  purchaseOutcome: FakeOutcome = "Succeed";
   services: Services;
   private isConnected = true;
   private connectionListeners = new Set<(isConnected: boolean) => void>();
@@ -46,6 +48,10 @@ export class TestDevice {
       createId: randomUUID,
       listLanguageTags: () => ["en-US"],
       identityProviders: [],
+      billing: {
+        ...createFakeBilling(createMemoryStorage(), async () => this.purchaseOutcome),
+        openSubscriptionSettings: jest.fn(async () => {}),
+      },
       errorReporter: { reportError: jest.fn(console.error) },
       audioFiles: {
         findRecording: async (audioUrl) => this.recordings.get(audioUrl) ?? null,

@@ -6,19 +6,21 @@ import type { Services } from "../../services/Services";
 import { loadLocale, saveSession } from "../../storage/deviceState";
 import { openLearnerStore } from "../../storage/learner/openLearnerStore";
 import { synchronizeStore } from "../../sync/synchronize";
+import { createFakeTransaction } from "../billing/fakeBilling";
 import { createFakeIdentityProvider } from "../fakeIdentityProvider";
 import { createMemoryStorage } from "../memoryStorage";
 import { createSeededRandom } from "../seededRandom";
 import { populateLearner, type LearnerProfile } from "./populateLearner";
 import { LARGE_PROFILE, N4_PROFILE } from "./profiles";
 
-export type TestLogin = { label: string; profile?: LearnerProfile };
+export type TestLogin = { label: string; profile?: LearnerProfile; isVip?: boolean };
 
 export const TEST_LOGINS: TestLogin[] = [
   { label: "New" },
   { label: "N4, day 45", profile: N4_PROFILE },
   { label: "Two weeks away", profile: { ...N4_PROFILE, missedDayCount: 14 } },
   { label: "Two years", profile: LARGE_PROFILE },
+  { label: "VIP", profile: N4_PROFILE, isVip: true },
 ];
 
 async function fetchWordIds(api: ApiClient, level: JlptLevel, offset = 0): Promise<string[]> {
@@ -30,7 +32,10 @@ async function fetchWordIds(api: ApiClient, level: JlptLevel, offset = 0): Promi
 }
 
 /** Creates a fresh account, uploads the login's history through the real API and stores the session. */
-export async function startTestSession(services: Services, { profile }: TestLogin): Promise<void> {
+export async function startTestSession(
+  services: Services,
+  { profile, isVip }: TestLogin
+): Promise<void> {
   const { apiBaseUrl, network, createId } = services;
   const clientOptions = { baseUrl: apiBaseUrl, fetch: network.fetch };
   const provider = createFakeIdentityProvider(
@@ -53,6 +58,10 @@ export async function startTestSession(services: Services, { profile }: TestLogi
     const store = await openLearnerStore(createMemoryStorage(), session.user.id, () => Date.now());
     populateLearner(store, profile, { wordIds, locale, createId, random: createSeededRandom(1) });
     await synchronizeStore(store, api);
+  }
+  if (isVip) {
+    const { receipt } = createFakeTransaction("mebae.vip.yearly", session.user.id);
+    await api.POST("/billing/verify", { body: { store: "apple", receipt } });
   }
   await saveSession(services.secureStorage, session);
 }

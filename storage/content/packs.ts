@@ -68,3 +68,12 @@ export function installExamItems(
 export function listDiagnosisPackIds(targetLevel: JlptLevel): PackId[] {
   return listDiagnosisLevels(targetLevel).map((level): PackId => `words:${level}`);
 }
+
+/** Returns the packs from which a themed forest draws its words and kanji. */
+export function listForestPackIds(forestId: SharedForestId, requiredLevels: JlptLevel[]): PackId[] {
+  return [
+    `forest:${forestId}`,
+    "kanji",
+    ...requiredLevels.map((level): PackId => `words:${level}`),
+  ];
+}

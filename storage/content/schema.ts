@@ -25,6 +25,10 @@ const COLUMNS_BY_TABLE = {
   staged_words: WORD_COLUMNS,
   kanji: "(character TEXT PRIMARY KEY, json TEXT NOT NULL)",
   strokes: "(character TEXT PRIMARY KEY, json TEXT NOT NULL)",
+  // The themed forests that are kept for offline study, and the recordings that each one needs.
+  downloads: "(forest_id TEXT PRIMARY KEY, content_key TEXT)",
+  download_recordings:
+    "(audio_url TEXT, forest_id TEXT, PRIMARY KEY (audio_url, forest_id)) WITHOUT ROWID",
 };
 
 const INDEXES = [

@@ -3,7 +3,7 @@ import { createSearchText } from "../../domain/search";
 import type { SqlDatabase, SqlStatement } from "../../services/sqlDatabase";
 import { createPackStatement, type ForestOutline, type Pack, type PackId } from "./packs";
 
-function createWordRemovalStatements(packId: PackId): SqlStatement[] {
+export function createWordRemovalStatements(packId: PackId): SqlStatement[] {
   return [
     { sql: "DELETE FROM words WHERE pack_id = ?", parameters: [packId] },
     { sql: "DELETE FROM word_forms WHERE pack_id = ?", parameters: [packId] },

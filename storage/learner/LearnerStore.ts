@@ -3,6 +3,7 @@ import { boolean, nullable, number, picklist, record, string, type GenericSchema
 import { FOREST_IDS } from "../../domain/content";
 import {
   diagnosisDraftSchema,
+  forestCatalogSchema,
   INITIAL_SERVER_STATE,
   pendingAnswerSchema,
   serverStateSchema,
@@ -96,6 +97,7 @@ export class LearnerStore extends StoreRegistry {
     nullable(picklist(FOREST_IDS)),
     null
   );
+  readonly forestCatalog = this.addValue("forestCatalog", forestCatalogSchema, []);
 
   /** Returns the current time, corrected for a wrong device clock. */
   getTime(): number {

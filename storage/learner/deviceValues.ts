@@ -34,6 +34,12 @@ export const INITIAL_SERVER_STATE: ServerState = {
   contentVersions: {},
 };
 
+/** The forest list as the server last sent it. */
+export const forestCatalogSchema = array(
+  object({ id: string(), wordCount: number(), sizeBytes: number() })
+);
+export type ForestCatalog = InferOutput<typeof forestCatalogSchema>;
+
 /** The last answer, until the learner continues or undoes it. */
 export const pendingAnswerSchema = object({
   eventId: string(),

@@ -5,6 +5,8 @@ import { ForestTitle } from "../../../components/forest/ForestTitle";
 import { PersonalForest } from "../../../components/forest/PersonalForest";
 import { RewardCounters } from "../../../components/rewards/RewardCounters";
 import { TabScreen } from "../../../components/screen/TabScreen";
+import { ThemedForest } from "../../../components/themed/ThemedForest";
+import { isThemedForestId } from "../../../domain/content";
 import { usePlan } from "../../../hooks/useLearnerData";
 import { useSelectedForestId } from "../../../hooks/useSelectedForestId";
 
@@ -15,6 +17,7 @@ export default function ForestScreen(): ReactElement {
     <TabScreen title={<ForestTitle />} accessory={<RewardCounters />}>
       {forestId === "personal" && plan && <PersonalForest plan={plan} />}
       {forestId === "beginner" && <BeginnerForest />}
+      {isThemedForestId(forestId) && <ThemedForest forestId={forestId} />}
     </TabScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AboutSettings } from "../../../components/account/AboutSettings";
 import { AccountSettings } from "../../../components/account/AccountSettings";
 import { SyncSettings } from "../../../components/account/SyncSettings";
+import { MembershipSettings } from "../../../components/membership/MembershipSettings";
 import { ReminderSettings } from "../../../components/reminders/ReminderSettings";
 import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
 import { PlanSettings } from "../../../components/settings/PlanSettings";
@@ -17,6 +18,7 @@ export default function SettingsScreen(): ReactElement {
         <PlanSettings />
         <StudySettings />
         <ReminderSettings />
+        <MembershipSettings />
         <SyncSettings />
         <AccountSettings />
         <AboutSettings />

@@ -1,0 +1,60 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Spacing } from "../../constants/Layout";
+import { useIsVip } from "../../hooks/useLearnerData";
+import { CompanionArt } from "../art/CompanionArt";
+import { Icon, type IconName } from "../icon/Icon";
+import { Text } from "../text/Text";
+import { BannerCard, ForestBanner } from "../themed/ForestBanner";
+import { useMembershipStatus } from "./useMembershipStatus";
+
+const BENEFITS = [
+  { name: "forests", icon: "grid" },
+  { name: "offline", icon: "download" },
+  { name: "progress", icon: "check" },
+] as const satisfies { name: string; icon: IconName }[];
+
+/** The learner's status and the benefits of VIP. */
+export function MembershipCard(): ReactElement {
+  const { t } = useTranslation();
+  const isVip = useIsVip();
+  const status = useMembershipStatus();
+  return (
+    <BannerCard>
+      <ForestBanner
+        forestId="kanji"
+        figure={<CompanionArt companionId="fox" mood="happy" width={60} />}
+      />
+      <View style={styles.content}>
+        <View aria-live="polite">
+          <Text role="heading" variant="screenTitle">
+            {t(isVip ? "vip.welcome" : "vip.name")}
+          </Text>
+          <Text variant="subhead" color={isVip ? "primary" : "foregroundMuted"}>
+            {status}
+          </Text>
+        </View>
+        {BENEFITS.map(({ name, icon }) => (
+          <View key={name} style={styles.benefit}>
+            <Icon name={icon} color="primary" />
+            <Text variant="subhead" style={styles.benefitText}>
+              {t(`vip.benefits.${name}`)}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </BannerCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: Spacing.medium,
+    paddingHorizontal: Spacing.screen,
+    paddingVertical: Spacing.large,
+  },
+  benefit: { flexDirection: "row", gap: Spacing.medium },
+  benefitText: { flex: 1 },
+});
