@@ -1,12 +1,11 @@
 import type { ComponentType, ReactElement } from "react";
 import { Path, Rect } from "react-native-svg";
 
+import type { HandShape } from "../../domain/games/rockPaperScissors";
 import { IconFrame } from "./IconFrame";
 import { Stroke } from "./Stroke";
 
 const COLORS = { skin: "#F0BE92", thumb: "#F6D0AB", crease: "#CC8F62", cuff: "#4F8A52" };
-
-type HandShape = "rock" | "paper" | "scissors";
 
 const DRAWINGS: Record<HandShape, ComponentType> = { rock: Rock, paper: Paper, scissors: Scissors };
 

@@ -1,0 +1,84 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Spacing } from "../../constants/Layout";
+import { formatMeanings } from "../../domain/content";
+import type { DictationAnswer } from "../../domain/games/dictation";
+import { Button } from "../button/Button";
+import { TypedAnswerForm } from "../question/TypedAnswerForm";
+import { Text } from "../text/Text";
+import { Tile } from "../tile/Tile";
+import { AudioButton } from "../word/AudioButton";
+import { GameLayout, type GameTurn } from "./GameLayout";
+import { PromptText } from "./HostPrompt";
+import { SolutionRecap } from "./SolutionRecap";
+import { SpeechInput } from "./SpeechInput";
+
+type DictationBoardProps = { acceptedForms: string[]; turn: GameTurn };
+
+/** The text form gives the meaning, the kanji and the length of the reading, never the reading. */
+export function DictationBoard({ acceptedForms, turn }: DictationBoardProps): ReactElement {
+  const { t } = useTranslation();
+  const [showsText, setShowsText] = useState(false);
+  const [submittedText, setSubmittedText] = useState("");
+  const { word, answer } = turn;
+
+  function submitAnswer({ text, isCorrect }: DictationAnswer): void {
+    setSubmittedText(text);
+    turn.onAnswer(isCorrect, showsText ? "text_fallback" : "game");
+  }
+
+  const prompt =
+    showsText || answer ? (
+      <>
+        <PromptText translation={formatMeanings(word)} japanese={word.kanji} />
+        <Text variant="footnote" color="foregroundMuted">
+          {t("games.kanaCount", { count: word.kana.length })}
+        </Text>
+      </>
+    ) : (
+      <View style={styles.audio}>
+        <AudioButton pronunciation={word} size={72} autoplay onFailure={() => setShowsText(true)} />
+        <Button
+          variant="plain"
+          label={t("study.audio.showText")}
+          onPress={() => setShowsText(true)}
+        />
+      </View>
+    );
+  return (
+    <GameLayout
+      turn={turn}
+      instruction={showsText ? t("study.prompts.typedReading") : undefined}
+      prompt={prompt}
+      playArea={
+        answer &&
+        submittedText !== "" && (
+          <Tile text={submittedText} state={answer.isCorrect ? "placed" : "wrong"} />
+        )
+      }
+      actions={
+        <Button
+          variant="plain"
+          label={t("study.unknown")}
+          onPress={() => submitAnswer({ text: "", isCorrect: false })}
+        />
+      }
+    >
+      {answer ? (
+        <SolutionRecap word={word} showsExample={!answer.isCorrect} />
+      ) : (
+        <>
+          <TypedAnswerForm
+            acceptedForms={acceptedForms}
+            onAnswer={(isCorrect, text) => submitAnswer({ text, isCorrect })}
+          />
+          <SpeechInput acceptedForms={acceptedForms} onAnswer={submitAnswer} />
+        </>
+      )}
+    </GameLayout>
+  );
+}
+
+const styles = StyleSheet.create({ audio: { paddingTop: Spacing.small } });

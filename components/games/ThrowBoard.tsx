@@ -1,0 +1,59 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { getHandShape, resolveThrow } from "../../domain/games/rockPaperScissors";
+import type { Question, QuestionOption } from "../../domain/question";
+import { HandArt } from "../art/HandArt";
+import { Button } from "../button/Button";
+import { AnswerOptions } from "../question/AnswerOptions";
+import { CompactWordCard } from "../word/WordRecap";
+import { GameLayout, type GameTurn } from "./GameLayout";
+import { PromptText } from "./HostPrompt";
+import { ThrowScoreboard } from "./ThrowScoreboard";
+
+type ThrowBoardProps = { question: Question; turn: GameTurn };
+
+/** Rock-paper-scissors: each hand carries an option, and the correct one wins the throw. */
+export function ThrowBoard({ question, turn }: ThrowBoardProps): ReactElement {
+  const { t } = useTranslation();
+  const [chosenOption, setChosenOption] = useState<QuestionOption>();
+  const { prompt, options } = question;
+  const isGraded = turn.answer !== undefined;
+
+  function chooseOption(option?: QuestionOption): void {
+    setChosenOption(option);
+    turn.onAnswer(option?.isCorrect ?? false);
+  }
+
+  return (
+    <GameLayout
+      turn={turn}
+      prompt={
+        prompt.isJapanese ? (
+          <PromptText japanese={prompt.text} />
+        ) : (
+          <PromptText translation={prompt.text} />
+        )
+      }
+      playArea={
+        <>
+          <ThrowScoreboard
+            handThrow={isGraded ? resolveThrow(question, chosenOption) : undefined}
+            playerScore={turn.correctCount}
+            hostScore={turn.wrongCount}
+          />
+          {isGraded && <CompactWordCard word={turn.word} />}
+        </>
+      }
+      actions={<Button variant="plain" label={t("study.unknown")} onPress={() => chooseOption()} />}
+    >
+      <AnswerOptions
+        options={options}
+        isGraded={isGraded}
+        chosenOption={chosenOption}
+        renderLeading={(optionIndex) => <HandArt shape={getHandShape(optionIndex)} size={40} />}
+        onChoose={chooseOption}
+      />
+    </GameLayout>
+  );
+}

@@ -1,0 +1,51 @@
+import { selectionAsync } from "expo-haptics";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { PuzzleTile } from "../../domain/games/tilePuzzle";
+import { Touchable } from "../button/Touchable";
+import { Tile, type TileState } from "../tile/Tile";
+import { Sentence } from "../word/Sentence";
+
+export const PHRASE_TEXT_SIZE = 19;
+
+type TileButtonProps = {
+  tile: PuzzleTile;
+  state: TileState;
+  size: number;
+  label: string;
+  disabled: boolean;
+  onPress: () => void;
+};
+
+export function TileButton({
+  tile: { text, phrase },
+  state,
+  size,
+  label,
+  disabled,
+  onPress,
+}: TileButtonProps): ReactElement {
+  function handlePress(): void {
+    void selectionAsync();
+    onPress();
+  }
+
+  return (
+    <Touchable aria-label={label} disabled={disabled} onPress={handlePress} style={styles.button}>
+      <Tile text={phrase ? undefined : text} state={state} size={size}>
+        {phrase && (
+          <View aria-hidden style={[styles.phrase, state === "taken" && styles.taken]}>
+            <Sentence phrases={[phrase]} size={PHRASE_TEXT_SIZE} />
+          </View>
+        )}
+      </Tile>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { maxWidth: "100%" },
+  phrase: { maxWidth: "100%", padding: 2 },
+  taken: { opacity: 0.2 },
+});

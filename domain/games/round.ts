@@ -1,0 +1,81 @@
+import { GAME_IDS, type GameId, type ProgressByWordId, type WordProgress } from "../learner";
+import { shuffleItems, type Random } from "../random";
+import { createDuePredicate } from "../scheduling";
+
+export const GAME_ROUND_SIZE = 10;
+
+/** What a word must have to appear in a game. */
+export type WordRequirement = "none" | "kanji" | "phraseRange";
+
+export const WORD_REQUIREMENTS: Record<GameId, WordRequirement> = {
+  spelling: "none",
+  rockPaperScissors: "none",
+  cloze: "none",
+  dictation: "none",
+  sentenceBuilding: "phraseRange",
+  kanji: "kanji",
+};
+
+export function isGameId(value: unknown): value is GameId {
+  return GAME_IDS.some((gameId) => gameId === value);
+}
+
+/** Ordering phrases does not test recall of the word, so it never changes a stage. */
+export function canChangeProgress(gameId: GameId): boolean {
+  return gameId !== "sentenceBuilding";
+}
+
+/** Returns how many more eligible words must be learned to fill a round. */
+export function countMissingWords(
+  progress: ProgressByWordId,
+  isEligible: (wordId: string) => boolean
+): number {
+  let missingCount = GAME_ROUND_SIZE;
+  for (const wordId of progress.keys()) {
+    missingCount -= Number(isEligible(wordId));
+    if (missingCount === 0) {
+      break;
+    }
+  }
+  return missingCount;
+}
+
+type RoundRequest = {
+  /** The progress of every learned word that the game can use. */
+  records: readonly WordProgress[];
+  previousWordIds: readonly string[];
+  now: number;
+  random: Random;
+};
+
+/** Selects up to GAME_ROUND_SIZE words at random: due words first, `previousWordIds` last. */
+export function selectRoundWordIds({
+  records,
+  previousWordIds,
+  now,
+  random,
+}: RoundRequest): string[] {
+  const isDue = createDuePredicate(now);
+  function getPriority(record: WordProgress): number {
+    return previousWordIds.includes(record.wordId) ? -1 : Number(isDue(record));
+  }
+  const wordIds = records
+    .map((record) => ({ wordId: record.wordId, sortKey: getPriority(record) + random() }))
+    .sort((first, second) => second.sortKey - first.sortKey)
+    .slice(0, GAME_ROUND_SIZE)
+    .map(({ wordId }) => wordId);
+  return shuffleItems(wordIds, random);
+}
+
+export function rateScore(
+  score: number,
+  previousBestScore: number
+): "perfect" | "newBest" | "good" | "low" {
+  if (score === GAME_ROUND_SIZE) {
+    return "perfect";
+  }
+  if (score > previousBestScore) {
+    return "newBest";
+  }
+  return score > GAME_ROUND_SIZE / 2 ? "good" : "low";
+}

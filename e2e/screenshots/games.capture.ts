@@ -1,0 +1,56 @@
+import { GAME_ROUND_SIZE } from "../../domain/games/round";
+import type { GameId } from "../../domain/learner";
+import { getButton, openTab, signInAs } from "../support/app";
+import { answerItem, getGameCard, placeTiles } from "../support/games";
+import { defineScreenshots } from "./capture";
+
+defineScreenshots("games", async ({ page, locale, t, capture }) => {
+  async function openGame(gameId: GameId) {
+    await getGameCard(page, gameId, locale).getByText(t("games.noScore")).click();
+    await getButton(page, t("study.unknown")).waitFor();
+    await capture(`games-${gameId}-1-open`);
+  }
+
+  async function captureGrades(gameId: GameId) {
+    await answerItem(page, gameId, { locale });
+    await capture(`games-${gameId}-3-correct`);
+    await getButton(page, t("common.continue")).click();
+    await answerItem(page, gameId, { locale, isCorrect: false });
+    await capture(`games-${gameId}-4-wrong`);
+  }
+
+  await signInAs(page, "N4, day 45");
+  await openTab(page, t("common.tabs.games"));
+  for (const gameId of ["spelling", "kanji", "sentenceBuilding", "cloze"] as const) {
+    await openGame(gameId);
+    if (gameId !== "cloze") {
+      await placeTiles(page, gameId, { locale });
+      await capture(`games-${gameId}-2-placed`);
+      await getButton(page, t("common.check")).click();
+      await getButton(page, t("common.continue")).click();
+    }
+    await captureGrades(gameId);
+    await getButton(page, t("common.close")).click();
+  }
+
+  await openGame("dictation");
+  page.once("dialog", (dialog) => void dialog.accept("ぬぬぬ"));
+  await getButton(page, t("games.speech.start")).click();
+  await capture("games-dictation-2-transcript");
+  page.once("dialog", (dialog) => void dialog.dismiss());
+  await getButton(page, t("games.speech.start")).click();
+  await capture("games-dictation-2-denied");
+  await captureGrades("dictation");
+  await getButton(page, t("common.close")).click();
+
+  await openGame("rockPaperScissors");
+  await captureGrades("rockPaperScissors");
+  for (let itemIndex = 2; itemIndex < GAME_ROUND_SIZE; itemIndex += 1) {
+    await getButton(page, t("common.continue")).click();
+    await answerItem(page, "rockPaperScissors", { locale, isCorrect: itemIndex > 2 });
+  }
+  await getButton(page, t("common.continue")).click();
+  await capture("games-summary");
+  await getButton(page, t("common.done")).click();
+  await capture("games-tab");
+});
