@@ -25,3 +25,7 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
+
+export function listDates(startDate: LocalDate, dayCount: number): LocalDate[] {
+  return Array.from({ length: dayCount }, (_, offset) => addDays(startDate, offset));
+}

@@ -1,4 +1,4 @@
-import { addDays } from "./localDate";
+import { addDays, countDaysBetween } from "./localDate";
 
 /**
  * Counts the consecutive days with a review that end today, or yesterday while today has none.
@@ -17,4 +17,17 @@ export function calculateStreak(reviewDates: string[], currentDate: string): num
     streak += 1;
   }
   return streak;
+}
+
+/** Returns the length of the longest run of consecutive days with a review. */
+export function calculateBestStreak(reviewDates: string[]): number {
+  let bestStreak = 0;
+  let streak = 0;
+  let previousDate: string | undefined;
+  for (const date of [...new Set(reviewDates)].sort()) {
+    streak = previousDate && countDaysBetween(previousDate, date) === 1 ? streak + 1 : 1;
+    bestStreak = Math.max(bestStreak, streak);
+    previousDate = date;
+  }
+  return bestStreak;
 }

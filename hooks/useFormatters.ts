@@ -5,6 +5,7 @@ import { roundDuration } from "../domain/duration";
 import { parseLocalDate, type LocalDate } from "../domain/localDate";
 
 const FULL_DATE: Intl.DateTimeFormatOptions = { year: "numeric", month: "short", day: "numeric" };
+export const MONTH_AND_DAY: Intl.DateTimeFormatOptions = { month: "short", day: "numeric" };
 
 type Formatters = {
   formatDate: (date: LocalDate, options?: Intl.DateTimeFormatOptions) => string;

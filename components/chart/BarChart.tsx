@@ -10,7 +10,7 @@ const MIN_BAR_HEIGHT = 3;
 /** With more bars than this, the text is smaller and ignores the system font scale. */
 const MAX_WIDE_BAR_COUNT = 7;
 
-export type Bar = {
+type Bar = {
   value: number;
   /** The short text under the bar. */
   tick: string;

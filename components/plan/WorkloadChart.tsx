@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
-import { Radius, Spacing } from "../../constants/Layout";
+import { Spacing } from "../../constants/Layout";
 import { addDays, type LocalDate } from "../../domain/localDate";
 import type { DailyWorkload } from "../../domain/workload";
 import { useColors } from "../../hooks/useColors";
-import { useFormatters } from "../../hooks/useFormatters";
+import { MONTH_AND_DAY, useFormatters } from "../../hooks/useFormatters";
+import { ChartLegend } from "../chart/ChartLegend";
 import { Text } from "../text/Text";
 
 const CHART_HEIGHT = 96;
@@ -15,17 +16,6 @@ const CHART_HEIGHT = 96;
 /** A stepped area, one unit wide per day and `peak` units high. */
 function createAreaPath(values: number[], peak: number): string {
   return `M0 ${peak}${values.map((value) => `V${(peak - value).toFixed(1)}h1`).join("")}V${peak}z`;
-}
-
-function LegendItem({ color, label }: { color: string; label: string }): ReactElement {
-  return (
-    <View style={styles.legendItem}>
-      <View style={[styles.swatch, { backgroundColor: color }]} />
-      <Text variant="footnote" color="foregroundMuted">
-        {label}
-      </Text>
-    </View>
-  );
 }
 
 export function WorkloadChart({
@@ -47,10 +37,12 @@ export function WorkloadChart({
       aria-label={t("plan.chart.label", { count: peak })}
       style={styles.chart}
     >
-      <View style={styles.legend}>
-        <LegendItem color={colors.accent} label={t("plan.chart.newWords")} />
-        <LegendItem color={colors.primary} label={t("plan.chart.reviews")} />
-      </View>
+      <ChartLegend
+        items={[
+          { color: "accent", label: t("plan.chart.newWords") },
+          { color: "primary", label: t("plan.chart.reviews") },
+        ]}
+      />
       <View style={[styles.peakLine, { borderColor: colors.outline }]}>
         <Text variant="caption" color="foregroundMuted">
           {peak}
@@ -76,7 +68,7 @@ export function WorkloadChart({
           {t("plan.chart.today")}
         </Text>
         <Text variant="footnote" color="foregroundMuted">
-          {formatDate(addDays(today, workload.length), { month: "short", day: "numeric" })}
+          {formatDate(addDays(today, workload.length), MONTH_AND_DAY)}
         </Text>
       </View>
     </View>
@@ -85,14 +77,6 @@ export function WorkloadChart({
 
 const styles = StyleSheet.create({
   chart: { marginTop: Spacing.tiny },
-  legend: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    justifyContent: "flex-end",
-    columnGap: Spacing.large,
-  },
-  legendItem: { flexDirection: "row", alignItems: "center", gap: 6 },
-  swatch: { width: 10, height: 10, borderRadius: Radius.pill },
   peakLine: { borderBottomWidth: StyleSheet.hairlineWidth },
   axis: { flexDirection: "row", justifyContent: "space-between", marginTop: Spacing.tiny },
 });

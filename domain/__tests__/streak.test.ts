@@ -1,5 +1,5 @@
 import { toLocalDate } from "../localDate";
-import { calculateStreak } from "../streak";
+import { calculateBestStreak, calculateStreak } from "../streak";
 
 const REVIEW_DATES = ["2026-12-28", "2026-12-30", "2026-12-31", "2027-01-01"];
 
@@ -28,3 +28,11 @@ test.each(["2027-01-09", "2027-01-10"])(
     expect(calculateStreak(["2027-01-09", "2027-01-10"], currentDate)).toBe(2);
   }
 );
+
+test.each([
+  ["is 0 without reviews", [], 0],
+  ["outlasts a shorter, later run", [...REVIEW_DATES, "2027-01-05", "2027-01-06"], 3],
+  ["ignores order and repeats", ["2027-03-29", "2027-03-27", "2027-03-28", "2027-03-28"], 3],
+])("the best streak %s", (_, reviewDates, expected) => {
+  expect(calculateBestStreak(reviewDates)).toBe(expected);
+});
