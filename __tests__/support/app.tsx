@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router, type Href } from "expo-router";
 import { renderRouter } from "expo-router/testing-library";
+import { AppState } from "react-native";
 
 import { ServicesProvider } from "../../contexts/ServicesContext";
 import { saveSession } from "../../storage/deviceState";
@@ -65,6 +66,16 @@ export async function killApp(device: TestDevice) {
   await settleScreen();
   device.storedValues.clear();
   valuesAtKill.forEach(([key, value]) => device.storedValues.set(key, value));
+}
+
+/** Reports a return to the foreground to every AppState listener that is still subscribed. */
+export async function resumeApp() {
+  const { calls, results } = jest.mocked(AppState).addEventListener.mock;
+  const subscribedCalls = calls.filter(
+    ([type], index) => type === "change" && results[index]!.value.remove.mock.calls.length === 0
+  );
+  await act(async () => subscribedCalls.forEach(([, listener]) => listener("active")));
+  await settleScreen();
 }
 
 export async function launchLearner(seed: LearnerSeed = {}) {

@@ -1,6 +1,7 @@
 import type { Word } from "../../domain/content";
 import { DAY_MS } from "../../domain/duration";
-import type { Plan, WordProgress } from "../../domain/learner";
+import type { Plan, ReviewEvent, RewardClaim, WordProgress } from "../../domain/learner";
+import { addDays, parseLocalDate } from "../../domain/localDate";
 
 /** Monday 11 January 2027, 10:00 in the tests' time zone. */
 export const NOW = new Date("2027-01-11T10:00:00+01:00").getTime();
@@ -23,6 +24,30 @@ export function createProgress(
     updatedAt: NOW - 3 * DAY_MS,
     ...overrides,
   };
+}
+
+/** Returns `count` correct answers on `localDate`. */
+export function createEvents(localDate: string, count = 1): ReviewEvent[] {
+  const at = parseLocalDate(localDate).getTime();
+  return createWordIds(count).map((wordId) => ({
+    id: `${localDate}:${wordId}`,
+    wordId,
+    mode: "meaning",
+    correct: true,
+    at,
+    localDate,
+  }));
+}
+
+/** Returns a chest with a shard for each of the `count` days before TODAY. */
+export function createShardClaims(count: number): RewardClaim[] {
+  return Array.from({ length: count }, (_, index) => ({
+    kind: "chest",
+    localDate: addDays(TODAY, -1 - index),
+    fruit: 0,
+    shards: 1,
+    at: NOW - (1 + index) * DAY_MS,
+  }));
 }
 
 export function createPlan(overrides: Partial<Plan> = {}): Plan {

@@ -2,6 +2,8 @@ import { readSnapshotWords } from "../../dev/node/contentSnapshot";
 import {
   createDefaultSettings,
   type Plan,
+  type ReviewEvent,
+  type RewardClaim,
   type Settings,
   type WordProgress,
 } from "../../domain/learner";
@@ -20,6 +22,8 @@ export type LearnerSeed = {
   /** Null for a beginner. */
   plan?: Partial<Plan> | null;
   progress?: WordProgress[];
+  events?: ReviewEvent[];
+  rewardClaims?: RewardClaim[];
   /** Defaults to the words that have progress. */
   forestWordIds?: string[];
 };
@@ -27,7 +31,7 @@ export type LearnerSeed = {
 /** Gives `account` the data of a learner who has finished onboarding. */
 export function seedLearner(
   account: FakeAccount,
-  { settings, plan = {}, progress = [], forestWordIds }: LearnerSeed
+  { settings, plan = {}, progress = [], events = [], rewardClaims = [], forestWordIds }: LearnerSeed
 ) {
   account.settings = {
     ...createDefaultSettings("en"),
@@ -37,6 +41,8 @@ export function seedLearner(
   };
   account.plan = plan && createPlan(plan);
   account.progress.merge(progress);
+  account.events.merge(events);
+  account.rewardClaims.merge(rewardClaims);
   const wordIds = forestWordIds ?? (plan ? progress.map((record) => record.wordId) : []);
   account.memberships.merge(appendWords({ memberships: [], progress: new Map() }, wordIds, 1));
 }
