@@ -21,17 +21,30 @@ export function listAllWords(locale: Locale = "en"): Word[] {
   return words;
 }
 
-/** Solves a word question from what the screen shows, by looking the prompt up in the word bank. */
+/** Returns the character, the romaji and the other script's character of each kana item. */
+function listKanaForms(): (string | undefined)[][] {
+  const { kanaItems } = readSnapshotForest("beginner");
+  return kanaItems.map(({ char, romaji, pairId }) => [
+    char,
+    romaji,
+    kanaItems.find(({ id }) => id === pairId)?.char,
+  ]);
+}
+
+/** Solves a word or kana question from what the screen shows, by a lookup in the content. */
 export function findCorrectOptionIndex(
   prompt: string,
   options: string[],
   locale: Locale = "en"
 ): number {
-  const answers = listAllWords(locale)
-    .map((word) => [getSpelling(word), word.kana, formatMeanings(word)])
-    .filter((forms) => forms.includes(prompt))
-    .flat();
-  const index = options.findIndex((option) => answers.includes(option));
+  function findIndex(formLists: (string | undefined)[][]): number {
+    const answers = formLists.filter((forms) => forms.includes(prompt)).flat();
+    return options.findIndex((option) => answers.includes(option));
+  }
+  const wordIndex = findIndex(
+    listAllWords(locale).map((word) => [getSpelling(word), word.kana, formatMeanings(word)])
+  );
+  const index = wordIndex === -1 ? findIndex(listKanaForms()) : wordIndex;
   if (index === -1) {
     throw new Error(`No option of [${options.join(", ")}] answers the prompt ${prompt}`);
   }
