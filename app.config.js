@@ -1,9 +1,19 @@
 const { relative } = require("node:path");
 
+const { withEntitlementsPlist } = require("expo/config-plugins");
+
 const { ios: purposeStrings } = require("./locales/en/permissions.json");
 const { version } = require("./package.json");
 
 const LOCALES = ["en", "zh-Hant", "zh-Hans", "ko", "th", "vi", "id"];
+
+/** Reminders are local, but expo-notifications always adds the push entitlement. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults["aps-environment"];
+    return entitlementsConfig;
+  });
+}
 
 /**
  * @param {string} root The repository root, relative to the Expo project.
@@ -15,6 +25,8 @@ function createConfig(root) {
   const images = `${root}/assets/images`;
 
   const plugins = [
+    // Listed first, because mods run in reverse order.
+    withoutPushEntitlement,
     "expo-router",
     "expo-font",
     "expo-sqlite",
@@ -78,7 +90,11 @@ function createConfig(root) {
     ios: {
       bundleIdentifier: applicationId,
       usesAppleSignIn: true,
-      infoPlist: { ITSAppUsesNonExemptEncryption: false, CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        ITSAppUsesNonExemptEncryption: false,
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: applicationId,
