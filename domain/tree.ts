@@ -1,3 +1,4 @@
+import { chunkItems } from "./chunk";
 import type { ProgressByWordId } from "./learner";
 import { sumBy } from "./math";
 import { listDueWordIds, MAX_STAGE } from "./scheduling";
@@ -24,10 +25,7 @@ const SMALLER_SIZES = [
 ] as const;
 
 export function groupIntoTrees(wordIds: readonly string[]): Tree[] {
-  return Array.from({ length: Math.ceil(wordIds.length / WORDS_PER_TREE) }, (_, index) => ({
-    index,
-    wordIds: wordIds.slice(index * WORDS_PER_TREE, (index + 1) * WORDS_PER_TREE),
-  }));
+  return chunkItems(wordIds, WORDS_PER_TREE).map((chunk, index) => ({ index, wordIds: chunk }));
 }
 
 export function summarizeTree(

@@ -11,6 +11,8 @@ import { Text } from "../text/Text";
 
 /** Splitting on it puts the runs of kana at the odd indexes. */
 const KANA_RUN_PATTERN = /([\u3041-\u30ff]+)/;
+/** Keeps a kana and its parenthesized romaji on one line. */
+const NO_BREAK_SPACE = "\u00a0";
 
 /** An explanation in the interface locale, with its kana in the Japanese font. */
 export function Note({ text }: { text: string }): ReactElement {
@@ -20,7 +22,7 @@ export function Note({ text }: { text: string }): ReactElement {
       <Text variant="subhead">
         {text.split(KANA_RUN_PATTERN).map((run, index) =>
           index % 2 === 0 ? (
-            run
+            run.replace(/^ \(/, `${NO_BREAK_SPACE}(`)
           ) : (
             <JapaneseText key={index} size={16}>
               {run}

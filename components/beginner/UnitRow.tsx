@@ -6,6 +6,7 @@ import type { ColorName } from "../../constants/Colors";
 import { Radius } from "../../constants/Layout";
 import { getItemKana } from "../../domain/beginner/course";
 import type { TrackedUnit } from "../../domain/beginner/courseProgress";
+import { splitMorae } from "../../domain/beginner/kana";
 import { isKanaItem } from "../../domain/studyItem";
 import { useColors } from "../../hooks/useColors";
 import { Icon, type IconName } from "../icon/Icon";
@@ -21,10 +22,11 @@ const STATUS_ICONS: Record<"locked" | "complete", { name: IconName; color?: Colo
 
 function UnitSymbol({ unit: { kind, items } }: { unit: TrackedUnit }): ReactElement {
   const colors = useColors();
+  const [mora = ""] = splitMorae(items.map(getItemKana).join(""));
   return (
     <View aria-hidden>
       {kind === "lesson" ? (
-        <Tile text={items.map(getItemKana).join("").charAt(0)} size={SYMBOL_SIZE} />
+        <Tile text={mora} textSize={mora.length > 1 ? 14 : 22} size={SYMBOL_SIZE} />
       ) : (
         <View style={[styles.quizSymbol, { backgroundColor: colors.primaryContainer }]}>
           <Icon name="flag" color="primary" />

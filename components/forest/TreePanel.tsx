@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
+import { isWordId } from "../../domain/content";
 import type { ProgressByWordId } from "../../domain/learner";
 import type { ActivityKind } from "../../domain/studySession";
 import { summarizeTree, type Tree } from "../../domain/tree";
@@ -24,12 +25,15 @@ export function TreePanel({ tree, progress, now, onClose }: TreePanelProps): Rea
   const { t } = useTranslation();
   const { size, dueWordIds, startedWordIds, unstartedWordIds } = summarizeTree(tree, progress, now);
   const title = useTreeTitle(tree.index, size);
+  const wordCount = tree.wordIds.filter(isWordId).length;
+  const kanaCount = tree.wordIds.length - wordCount;
   const details = [
-    t("common.wordCount", { count: tree.wordIds.length }),
+    kanaCount > 0 && t("beginner.tree.kanaCount", { count: kanaCount }),
+    wordCount > 0 && t("common.wordCount", { count: wordCount }),
     dueWordIds.length > 0 && t("forest.tree.dueCount", { count: dueWordIds.length }),
   ];
   const lessonAction = {
-    label: t("forest.tree.lesson"),
+    label: t(unstartedWordIds.every(isWordId) ? "forest.tree.lesson" : "beginner.tree.lesson"),
     onPress: () => startActivity("lesson", unstartedWordIds),
   };
   const reviewAction = {

@@ -1,22 +1,32 @@
 import type { ReactElement, ReactNode } from "react";
 
 import type { ColorName } from "../../constants/Colors";
+import { splitMorae } from "../../domain/beginner/kana";
 import type { QuestionOption } from "../../domain/question";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 import { AnswerOption, getGradedState, OPTION_COLORS } from "./AnswerOption";
 
-type OptionTextProps = { option: QuestionOption; color: ColorName; showsSource: boolean };
+/** Large enough to tell ば from ぱ. */
+const SINGLE_KANA_SIZE = 30;
+
+type OptionTextProps = {
+  option: QuestionOption;
+  color: ColorName;
+  japaneseSize?: number;
+  showsSource: boolean;
+};
 
 function OptionText({
   option: { text, isJapanese, source },
   color,
+  japaneseSize,
   showsSource,
 }: OptionTextProps): ReactElement {
   if (isJapanese) {
     return (
       <>
-        <JapaneseText color={color} maxFontSizeMultiplier={1.4}>
+        <JapaneseText size={japaneseSize} color={color} maxFontSizeMultiplier={1.4}>
           {text}
         </JapaneseText>
         {showsSource && source && <Text variant="footnote">{source.meaning}</Text>}
@@ -48,6 +58,7 @@ export function AnswerOptions({
   renderLeading,
   onChoose,
 }: AnswerOptionsProps): ReactElement[] {
+  const hasSingleKana = options.every(({ text }) => splitMorae(text)[0] === text);
   return options.map((option, optionIndex) => {
     const state = isGraded ? getGradedState(option.isCorrect, option === chosenOption) : "idle";
     return (
@@ -60,6 +71,7 @@ export function AnswerOptions({
         <OptionText
           option={option}
           color={OPTION_COLORS[state].text}
+          japaneseSize={hasSingleKana ? SINGLE_KANA_SIZE : undefined}
           showsSource={state === "incorrect"}
         />
       </AnswerOption>

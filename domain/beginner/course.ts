@@ -1,3 +1,4 @@
+import { chunkItems } from "../chunk";
 import type { KanaItem } from "../content";
 import { isKanaItem, type StudyItem } from "../studyItem";
 import type { KanaDrill } from "../studySession";
@@ -34,12 +35,6 @@ export function isTrackId(value: unknown): value is TrackId {
 
 export function getItemKana(item: StudyItem): string {
   return isKanaItem(item) ? item.char : item.kana;
-}
-
-function chunkItems<Item>(items: readonly Item[], size: number): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size)
-  );
 }
 
 type ChapterOptions = { groupsPerLesson?: number; lessonsPerQuiz?: number; drill?: KanaDrill };

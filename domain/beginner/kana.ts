@@ -27,9 +27,14 @@ export function findLookAlikeSet(item: KanaItem): (typeof LOOK_ALIKE_SETS)[numbe
   return LOOK_ALIKE_SETS.find(({ characters }) => characters.split("").includes(item.char));
 }
 
+/** Returns the kana of `text`, with a yōon as one element. */
+export function splitMorae(text: string): string[] {
+  return text.match(/[ぁ-ヶ][ゃゅょャュョ]?/g) ?? [];
+}
+
 /** Returns the chart entries that spell `text`, once each. っ, ー and small vowels have no entry. */
 export function listKanaInText(text: string, kanaItems: readonly KanaItem[]): KanaItem[] {
-  return [...new Set(text.match(/[ぁ-ヶ][ゃゅょャュョ]?/g))].flatMap(
+  return [...new Set(splitMorae(text))].flatMap(
     (mora) => kanaItems.find((item) => item.char === mora) ?? []
   );
 }

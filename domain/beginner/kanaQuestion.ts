@@ -36,6 +36,7 @@ function selectKanaDistractors(
   const candidates = [
     // The card has shown these with their romaji, so they need not be started.
     ...(answer.kind === "combo" || drill === "lookAlike" ? contrastSet : []),
+    ...(answer.kind === "combo" ? peers.filter(({ char }) => char[0] === answer.char[0]) : []),
     ...rankedPeers.filter(({ id }) => isStarted(id)),
     ...rowPeers,
     ...peers,

@@ -4,6 +4,8 @@ import { foldKatakana } from "../japaneseText";
 import { joinSegmentText, parseSentence } from "../sentence";
 
 const FOREIGN_SOUNDS = { ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo" };
+/** A phrase-final particle that is read as written. The の of あの and この is not one. */
+const PARTICLE_PATTERN = /^(..+?|[^あこそど])(まで|より|[がにのとで])$/;
 const MACRON_VOWELS: Record<string, string> = { a: "ā", i: "ī", u: "ū", e: "ē", o: "ō" };
 
 /** Returns the Hepburn romaji of a kana word, with macrons on long vowels. */
@@ -24,6 +26,7 @@ export function romanizeSentence(markup: string): string {
         .replace(/は(、?)$/, " わ$1")
         .replace(/へ(、?)$/, " え$1")
         .replace(/(.)(です。)$/, "$1 $2")
+        .replace(PARTICLE_PATTERN, "$1 $2")
     )
     .map(romanizeKana)
     .join(" ");

@@ -12,9 +12,10 @@ defineScreenshots("beginner", async ({ page, locale, t, capture }) => {
       .getByRole("button", { name: t("beginner.viewTrack") })
       .click();
     await pressButton(new RegExp(t("beginner.units.lesson", { number })));
+    await getButton(page, t("study.introduce")).waitFor();
     await capture(`${name}-card`);
     await pressButton(t("study.introduce"));
-    await page.getByTestId("question-prompt").waitFor();
+    await getButton(page, t("study.unknown")).waitFor();
     await capture(`${name}-question`);
     await pressButton(t("common.close"));
     await pressButton(t("common.back"));

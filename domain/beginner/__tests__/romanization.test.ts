@@ -14,9 +14,10 @@ test.each([
 test.each([
   ["ははは がっこうの {せんせい}です。", "haha wa gakkō no sensei desu."],
   ["あるいて えきへ {いきます}。", "aruite eki e ikimasu."],
-  ["はしで {すし}を たべます。", "hashide sushi o tabemasu."],
+  ["あの {ひと}は せんせいです。", "ano hito wa sensei desu."],
+  ["はしで {すし}を たべます。", "hashi de sushi o tabemasu."],
 ])("the particles of %s are romanized as pronounced", (markup, expected) => {
-  expect(romanizeSentence(markup).replaceAll(" ", "")).toBe(expected.replaceAll(" ", ""));
+  expect(romanizeSentence(markup)).toBe(expected);
 });
 
 test("romanization agrees with the romaji of every combo", () => {

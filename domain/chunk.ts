@@ -1,0 +1,6 @@
+/** Splits `items` into consecutive lists of `size` items. The last list may be shorter. */
+export function chunkItems<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size)
+  );
+}
