@@ -12,7 +12,7 @@ test("a learner checks in, earns the chest with a round of reviews and opens it"
   const previousDates = new Set((await readClaims()).map((claim) => claim.localDate));
 
   await getButton(page, "Check in").click();
-  await expect(getButton(page, "Chest: 0 of 20 answers")).toBeVisible();
+  await expect(getButton(page, "Chest: 0/20 answers")).toBeVisible();
   await getButton(page, "Start today").click();
   await completeRound(page);
   await getButton(page, "Done").click();

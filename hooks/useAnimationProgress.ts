@@ -10,19 +10,25 @@ import {
   type SharedValue,
 } from "react-native-reanimated";
 
-/** Returns a value that runs from 0 to 1 repeatedly, only while the screen is focused. */
-export function useLoopProgress(durationMs: number): SharedValue<number> {
+/**
+ * Returns a value that runs from 0 to 1 every `intervalMs` while the screen is focused. A timer
+ * starts each run, so that no frame is drawn between runs.
+ */
+export function usePeriodicProgress(durationMs: number, intervalMs: number): SharedValue<number> {
   const isFocused = useIsFocused();
   const progress = useSharedValue(1);
   useEffect(() => {
     if (!isFocused) {
       return undefined;
     }
-    progress.set(0);
-    progress.set(withRepeat(withTiming(1, { duration: durationMs, easing: Easing.linear }), -1));
-    // Assigning a plain value cancels the running animation.
-    return () => progress.set(1);
-  }, [progress, isFocused, durationMs]);
+    function startRun(): void {
+      progress.set(0);
+      progress.set(withTiming(1, { duration: durationMs, easing: Easing.linear }));
+    }
+    startRun();
+    const timer = setInterval(startRun, intervalMs);
+    return () => clearInterval(timer);
+  }, [progress, isFocused, durationMs, intervalMs]);
   return progress;
 }
 

@@ -91,7 +91,7 @@ test.each([
 
     await passMidnight();
     expect(screen.getByText("5 new · 0 due")).toBeOnTheScreen();
-    expect(screen.getByLabelText("Chest: 0 of 20 answers")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Chest: 0/20 answers")).toBeOnTheScreen();
     await pressButton("Check in");
     await waitForSync();
     expect(account.rewardClaims.has("checkIn:2027-01-12")).toBe(true);

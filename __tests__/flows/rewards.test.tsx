@@ -40,7 +40,7 @@ test("the twentieth answer of the day unlocks the chest", async () => {
     events: createEvents(TODAY, 19),
     progress: [createProgress(N5_WORDS[0]!.id)],
   });
-  await pressButton("Chest: 19 of 20 answers");
+  await pressButton("Chest: 19/20 answers");
   expect(screen.getByText("1 answer to go")).toBeOnTheScreen();
   await pressButton("Back to the forest");
   await pressButton("Start today");

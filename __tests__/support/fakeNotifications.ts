@@ -6,8 +6,13 @@ import type * as Notifications from "expo-notifications";
 import { toLocalDate } from "../../domain/localDate";
 import { toTimeOfDay } from "../../domain/timeOfDay";
 
-export const { AndroidImportance, SchedulableTriggerInputTypes } =
-  jest.requireActual<typeof Notifications>("expo-notifications");
+export const AndroidImportance: Pick<typeof Notifications.AndroidImportance, "NONE" | "DEFAULT"> = {
+  NONE: 2,
+  DEFAULT: 5,
+};
+export const SchedulableTriggerInputTypes = {
+  DAILY: "daily" as Notifications.SchedulableTriggerInputTypes.DAILY,
+};
 
 function createInitialState() {
   return {

@@ -18,7 +18,7 @@ const COLORS = {
 type ChestArtProps = {
   size: number;
   isOpen?: boolean;
-  /** Draws only this part, so that the two can be animated separately. */
+  /** Draws only this part of an empty chest, so that the two can be animated separately. */
   part?: "lid" | "base";
 };
 
@@ -26,6 +26,7 @@ export function ChestArt({ size, isOpen = false, part }: ChestArtProps): ReactEl
   return (
     <IconFrame size={size}>
       {part !== "base" && (isOpen ? <OpenLid /> : <ClosedLid />)}
+      {isOpen && !part && <Contents />}
       {part !== "lid" && <Base isOpen={isOpen} />}
     </IconFrame>
   );
@@ -83,6 +84,13 @@ function OpenLid(): ReactElement {
       <Path d="M9.5 5H14v4H9.5zM34 5h4.5v4H34zM21 3.5h6V8h-6z" fill={COLORS.metal} />
       <Path d="M10.5 24L8 10.5q-.3-2 2-2h28q2.3 0 2 2L37.5 24z" fill={COLORS.interior} />
       <Path d="M7 24q1-5 6-4q3-5 7-3q4-4 8 0q5-2 7 3q5-1 6 4z" fill="#F3D173" />
+    </>
+  );
+}
+
+function Contents(): ReactElement {
+  return (
+    <>
       <Path d="M25 10l5 6-2 8h-8l-1-8z" fill="#4FA598" />
       <Path d="M25 10l-1 14h-4l-1-8z" fill="#B5E5D4" />
       <Instances

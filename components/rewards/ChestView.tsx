@@ -83,6 +83,7 @@ export function ChestView({ chest }: { chest: ChestState }): ReactElement {
   );
   const revealStyle = useAnimatedStyle(() => ({
     opacity: interpolate(progress.get(), [PRIZE_SHOWN, 1], [0, 1], "clamp"),
+    pointerEvents: progress.get() < PRIZE_SHOWN ? "none" : "auto",
   }));
   const closedChest = <ChestArt size={size} />;
 

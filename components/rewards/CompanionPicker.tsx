@@ -5,9 +5,7 @@ import {
   COMPANION_IDS,
   getShardMilestone,
   listUnlockedCompanions,
-  SHARDS_PER_COMPANION,
 } from "../../domain/collectibles";
-import { ANSWERS_PER_CHEST } from "../../domain/rewards";
 import { useAppearance } from "../../hooks/useAppearance";
 import { useShardCount } from "../../hooks/useRewards";
 import { useSettings } from "../../hooks/useSettings";
@@ -32,7 +30,7 @@ export function CompanionPicker(): ReactElement {
     return {
       name: t(`rewards.companionNames.${companionId}`),
       art: isSelected ? (
-        <IdleCompanion companionId={companionId} width={ART_WIDTH} mood="happy" />
+        <IdleCompanion companionId={companionId} width={ART_WIDTH} />
       ) : (
         <CompanionArt companionId={companionId} width={ART_WIDTH} isLocked={isLocked} />
       ),
@@ -48,10 +46,6 @@ export function CompanionPicker(): ReactElement {
       title={t("rewards.unlockedCount", {
         unlockedCount: unlockedIds.length,
         total: COMPANION_IDS.length,
-      })}
-      note={t("rewards.unlockHelp", {
-        answerCount: ANSWERS_PER_CHEST,
-        shardCount: SHARDS_PER_COMPANION,
       })}
     >
       <CollectibleGrid

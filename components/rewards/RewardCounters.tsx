@@ -7,6 +7,7 @@ import { toLocalDate } from "../../domain/localDate";
 import { sumBy } from "../../domain/math";
 import { ANSWERS_PER_CHEST } from "../../domain/rewards";
 import { calculateStreak } from "../../domain/streak";
+import { useFormatters } from "../../hooks/useFormatters";
 import { useDailyTotals } from "../../hooks/useLearnerData";
 import { useNow } from "../../hooks/useNow";
 import { useChestState, useFruit } from "../../hooks/useRewards";
@@ -59,6 +60,7 @@ function useChestCounter(): Omit<CounterContent, "href"> {
 export function RewardCounters(): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
+  const { formatNumber } = useFormatters();
   const totals = useDailyTotals();
   const today = toLocalDate(useNow());
   const fruit = useFruit();
@@ -75,7 +77,7 @@ export function RewardCounters(): ReactElement {
     {
       art: <FruitArt size={ART_SIZE} />,
       value: fruit,
-      text: String(fruit),
+      text: formatNumber(fruit),
       label: t("forest.fruit", { count: fruit }),
       href: "/companions",
     },

@@ -3,13 +3,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { findNextCompanion, SHARDS_PER_COMPANION } from "../../domain/collectibles";
+import { ANSWERS_PER_CHEST } from "../../domain/rewards";
 import { useShardCount } from "../../hooks/useRewards";
 import { CompanionArt } from "../art/CompanionArt";
 import { ShardArt } from "../art/ShardArt";
 import { NOTICE_ART_WIDTH, NoticeCard } from "../card/NoticeCard";
+import { Text } from "../text/Text";
 
 /** The shards collected for the next companion. Renders nothing once all are unlocked. */
-export function ShardProgress(): ReactElement | null {
+export function ShardProgress({ hasHelp = false }: { hasHelp?: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const shardCount = useShardCount();
   const companionId = findNextCompanion(shardCount);
@@ -30,6 +32,14 @@ export function ShardProgress(): ReactElement | null {
           </View>
         ))}
       </View>
+      {hasHelp && (
+        <Text variant="footnote" color="foregroundMuted">
+          {t("rewards.unlockHelp", {
+            answerCount: ANSWERS_PER_CHEST,
+            shardCount: SHARDS_PER_COMPANION,
+          })}
+        </Text>
+      )}
     </NoticeCard>
   );
 }

@@ -2,20 +2,16 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 
-import { useLoopProgress } from "../../hooks/useAnimationProgress";
+import { usePeriodicProgress } from "../../hooks/useAnimationProgress";
 
-const LOOP_DURATION_MS = 2400;
+const WOBBLE_DURATION_MS = 600;
+const WOBBLE_INTERVAL_MS = 3000;
 
 /** Rotates `children` back and forth at intervals, to draw attention to them. */
 export function Wobble({ children }: { children: ReactNode }): ReactElement {
-  const progress = useLoopProgress(LOOP_DURATION_MS);
+  const progress = usePeriodicProgress(WOBBLE_DURATION_MS, WOBBLE_INTERVAL_MS);
   const wobbleStyle = useAnimatedStyle(() => {
-    const degrees = interpolate(
-      progress.get(),
-      [0.1, 0.15, 0.21, 0.27, 0.33],
-      [0, -6, 6, -3, 0],
-      "clamp"
-    );
+    const degrees = interpolate(progress.get(), [0, 0.2, 0.5, 0.8, 1], [0, -6, 6, -3, 0]);
     return { transform: [{ rotate: `${degrees}deg` }] };
   });
   return <Animated.View style={[styles.figure, wobbleStyle]}>{children}</Animated.View>;

@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 import type { SyncResponse } from "../../api/schema.generated";
 import { readSnapshotWords } from "../../dev/node/contentSnapshot";
 import { toLocalDate } from "../../domain/localDate";
-import { getButton, openTab, signInAs } from "../support/app";
+import { getButton, openTab, readServerData, signInAs } from "../support/app";
 import { completeRound } from "../support/study";
 import { defineScreenshots } from "./capture";
 
@@ -68,8 +68,11 @@ defineScreenshots("habit", async ({ page, locale, t, capture }) => {
   await getButton(page, new RegExp(`^${t("rewards.companions")},`)).scrollIntoViewIfNeeded();
   await capture("habit-10-progress");
 
-  await page.unrouteAll({ behavior: "wait" });
+  const { settings } = await readServerData(page);
+  await injectChanges(page, { settings: { ...settings, hasSeenReminderOffer: false } });
   await page.goto(`/study?kind=lesson&ids=${readSnapshotWords("N4").at(-1)!.id}`);
+  await getButton(page, t("study.introduce")).waitFor();
+  await page.unrouteAll({ behavior: "wait" });
   await completeRound(page, { locale });
   await getButton(page, t("reminders.offer.accept")).scrollIntoViewIfNeeded();
   await capture("habit-11-reminder-offer");
