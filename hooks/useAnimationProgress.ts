@@ -5,7 +5,6 @@ import {
   Easing,
   useSharedValue,
   withDelay,
-  withRepeat,
   withTiming,
   type SharedValue,
 } from "react-native-reanimated";

@@ -12,7 +12,7 @@ export default function CompanionsScreen(): ReactElement {
   return (
     <StackScreen title={t("rewards.companions")}>
       <ScrollContent>
-        <ShardProgress />
+        <ShardProgress hasHelp />
         <CompanionPicker />
         <SpeciesPicker />
       </ScrollContent>
