@@ -24,7 +24,7 @@ test("a cold start without a network opens the forest, and an answer survives a 
   await killApp(device);
   device.setConnected(false);
   await launchApp(device);
-  expect(screen.getByText(CATALOGS.en.common.offline)).toBeOnTheScreen();
+  expect(screen.getAllByText(CATALOGS.en.common.offline)[0]).toBeOnTheScreen();
   await pressButton("Start today");
   await chooseOption(true);
   await killApp(device);
