@@ -8,7 +8,10 @@ const mockSend = jest.fn();
 
 // The real SDK with a recording transport. On a phone the native SDK supplies the release.
 jest.mock("@sentry/react-native", () => {
+  // Importing the SDK starts an interval that would keep Jest from exiting.
+  jest.useFakeTimers();
   const actual = jest.requireActual("@sentry/react-native");
+  jest.useRealTimers();
   return {
     ...actual,
     init: (options: object) =>
