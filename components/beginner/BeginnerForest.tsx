@@ -57,6 +57,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: Spacing.small,
-    paddingHorizontal: Spacing.large,
+    paddingHorizontal: Spacing.medium,
+    paddingVertical: Spacing.medium,
   },
 });

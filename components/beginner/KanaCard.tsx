@@ -31,7 +31,12 @@ function WritingPractice({ strokes }: Pick<KanaItem, "strokes">): ReactElement {
     <View>
       <View key={resetCount} style={styles.row}>
         {strokes.map((paths, index) => (
-          <TracingPad key={index} paths={paths} size={padSize} />
+          <TracingPad
+            key={index}
+            paths={paths}
+            size={padSize}
+            precedingStrokeCount={strokes.slice(0, index).flat().length}
+          />
         ))}
       </View>
       <View style={styles.row}>

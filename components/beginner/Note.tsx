@@ -10,9 +10,14 @@ import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 
 /** Splitting on it puts the runs of kana at the odd indexes. */
-const KANA_RUN_PATTERN = /([\u3041-\u30ff]+)/;
-/** Keeps a kana and its parenthesized romaji on one line. */
-const NO_BREAK_SPACE = "\u00a0";
+const KANA_RUN_PATTERN = /([ぁ-ヿ]+)/;
+
+/** Inserts U+2060 and U+00A0, so that a run of kana and its parenthesized romaji stay on one line. */
+function preventLineBreaks(text: string): string {
+  return text.replace(/[ぁ-ヿ]+( \()?/g, (run) =>
+    run.replace(" ", "\u00a0").split("").join("\u2060")
+  );
+}
 
 /** An explanation in the interface locale, with its kana in the Japanese font. */
 export function Note({ text }: { text: string }): ReactElement {
@@ -20,15 +25,17 @@ export function Note({ text }: { text: string }): ReactElement {
   return (
     <Card role="note" style={[styles.note, { backgroundColor: colors.primaryContainer }]}>
       <Text variant="subhead">
-        {text.split(KANA_RUN_PATTERN).map((run, index) =>
-          index % 2 === 0 ? (
-            run.replace(/^ \(/, `${NO_BREAK_SPACE}(`)
-          ) : (
-            <JapaneseText key={index} size={16}>
-              {run}
-            </JapaneseText>
-          )
-        )}
+        {preventLineBreaks(text)
+          .split(KANA_RUN_PATTERN)
+          .map((run, index) =>
+            index % 2 === 0 ? (
+              run
+            ) : (
+              <JapaneseText key={index} size={16}>
+                {run}
+              </JapaneseText>
+            )
+          )}
       </Text>
     </Card>
   );

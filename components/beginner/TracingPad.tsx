@@ -7,7 +7,7 @@ import { svgPathProperties as SvgPathProperties } from "svg-path-properties";
 
 import { Radius } from "../../constants/Layout";
 import { useColors } from "../../hooks/useColors";
-import { STROKE_BOX_SIZE, StrokeOrder } from "../strokes/StrokeOrder";
+import { STROKE_BOX_SIZE, StrokeOrder, type StrokeOrderProps } from "../strokes/StrokeOrder";
 
 // In the units of the stroke box.
 const TRACE_WIDTH = 5;
@@ -17,7 +17,7 @@ const START_MARK_RADIUS = 3;
  * Animates the stroke order of `paths` and lets a finger draw over it. A dot marks the start of the
  * next stroke. Change its `key` to clear it and replay.
  */
-export function TracingPad({ paths, size }: { paths: string[]; size: number }): ReactElement {
+export function TracingPad({ paths, size, precedingStrokeCount }: StrokeOrderProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const [traces, setTraces] = useState<string[]>([]);
@@ -49,7 +49,7 @@ export function TracingPad({ paths, size }: { paths: string[]; size: number }): 
         style={[styles.pad, { backgroundColor: colors.canvas }]}
       >
         <View style={traces.length > 0 && styles.dimmed}>
-          <StrokeOrder paths={paths} size={size} />
+          <StrokeOrder paths={paths} size={size} precedingStrokeCount={precedingStrokeCount} />
         </View>
         <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
           <Path

@@ -33,10 +33,10 @@ export function TrackCard({ trackId, units, children }: TrackCardProps): ReactEl
           <Tile text={symbol} size={52} textSize={symbol.length > 1 ? 18 : 26} />
         </View>
         <View style={styles.texts}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.3}>
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
             {title}
           </Text>
-          <Text variant="footnote" color="foregroundMuted">
+          <Text variant="footnote" color="foregroundMuted" maxFontSizeMultiplier={1.5}>
             {t(`beginner.tracks.${trackId}.detail`)}
           </Text>
         </View>

@@ -31,18 +31,29 @@ function Stroke({ path, index, drawnCount }: StrokeProps): ReactElement {
   return <AnimatedPath d={path} strokeDasharray={[length, length]} animatedProps={animatedProps} />;
 }
 
+export type StrokeOrderProps = {
+  paths: string[];
+  size: number;
+  /** The animation starts after the duration of this many strokes. */
+  precedingStrokeCount?: number;
+};
+
 /** Draws `paths` one after another over their outline. Change its `key` to replay. */
-export function StrokeOrder({ paths, size }: { paths: string[]; size: number }): ReactElement {
+export function StrokeOrder({
+  paths,
+  size,
+  precedingStrokeCount = 0,
+}: StrokeOrderProps): ReactElement {
   const colors = useColors();
-  const drawnCount = useSharedValue(0);
+  const drawnCount = useSharedValue(-precedingStrokeCount);
   useEffect(() => {
     drawnCount.set(
       withTiming(paths.length, {
-        duration: paths.length * STROKE_DURATION_MS,
+        duration: (precedingStrokeCount + paths.length) * STROKE_DURATION_MS,
         easing: Easing.linear,
       })
     );
-  }, [drawnCount, paths.length]);
+  }, [drawnCount, paths.length, precedingStrokeCount]);
 
   return (
     <Svg
