@@ -84,7 +84,7 @@ test("a placed tile returns to the bank when it is pressed", async () => {
   await openGame("kanji");
   await pressTile("母");
 
-  await pressButton("Take back 母");
+  await pressElement(() => screen.findByHintText("Takes the tile back"));
 
   expect(screen.getByRole("button", { name: "母" })).toBeEnabled();
   expect(screen.getByRole("button", { name: "Check" })).toBeDisabled();

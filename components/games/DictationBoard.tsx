@@ -6,9 +6,10 @@ import { Spacing } from "../../constants/Layout";
 import { formatMeanings } from "../../domain/content";
 import type { DictationAnswer } from "../../domain/games/dictation";
 import { Button } from "../button/Button";
+import { AnswerOption, getGradedState } from "../question/AnswerOption";
 import { TypedAnswerForm } from "../question/TypedAnswerForm";
+import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
-import { Tile } from "../tile/Tile";
 import { AudioButton } from "../word/AudioButton";
 import { GameLayout, type GameTurn } from "./GameLayout";
 import { PromptText } from "./HostPrompt";
@@ -52,12 +53,7 @@ export function DictationBoard({ acceptedForms, turn }: DictationBoardProps): Re
       turn={turn}
       instruction={showsText ? t("study.prompts.typedReading") : undefined}
       prompt={prompt}
-      playArea={
-        answer &&
-        submittedText !== "" && (
-          <Tile text={submittedText} state={answer.isCorrect ? "placed" : "wrong"} />
-        )
-      }
+
       actions={
         <Button
           variant="plain"
@@ -67,7 +63,14 @@ export function DictationBoard({ acceptedForms, turn }: DictationBoardProps): Re
       }
     >
       {answer ? (
-        <SolutionRecap word={word} showsExample={!answer.isCorrect} />
+        <>
+          {submittedText !== "" && (
+            <AnswerOption state={getGradedState(answer.isCorrect, true)}>
+              <JapaneseText>{submittedText}</JapaneseText>
+            </AnswerOption>
+          )}
+          <SolutionRecap word={word} showsExample={!answer.isCorrect} />
+        </>
       ) : (
         <>
           <TypedAnswerForm

@@ -33,8 +33,8 @@ type GameLayoutProps = {
   instruction?: string;
   /** In the host's speech bubble, below `instruction`. */
   prompt?: ReactNode;
-  /** Between the host and the answer card. */
-  playArea: ReactNode;
+  /** Between the host and the answer card. Without it the host is centred. */
+  playArea?: ReactNode;
   /** Undo and Continue replace them once the item is graded. */
   actions: ReactNode;
   children: ReactNode;
@@ -71,7 +71,7 @@ export function GameLayout({
           >
             {prompt}
           </HostPrompt>
-          <View style={styles.playArea}>{playArea}</View>
+          {playArea && <View style={styles.playArea}>{playArea}</View>}
         </>
       }
       actions={gradedActions ?? actions}

@@ -1,15 +1,19 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formatMeanings, type Word } from "../../domain/content";
 import { getHandShape, resolveThrow } from "../../domain/games/rockPaperScissors";
 import type { Question, QuestionOption } from "../../domain/question";
 import { HandArt } from "../art/HandArt";
 import { Button } from "../button/Button";
 import { AnswerOptions } from "../question/AnswerOptions";
-import { CompactWordCard } from "../word/WordRecap";
 import { GameLayout, type GameTurn } from "./GameLayout";
 import { PromptText } from "./HostPrompt";
 import { ThrowScoreboard } from "./ThrowScoreboard";
+
+function formatSpellingWithReading({ kanji, kana }: Word): string {
+  return kanji ? `${kanji}（${kana}）` : kana;
+}
 
 type ThrowBoardProps = { question: Question; turn: GameTurn };
 
@@ -25,25 +29,21 @@ export function ThrowBoard({ question, turn }: ThrowBoardProps): ReactElement {
     turn.onAnswer(option?.isCorrect ?? false);
   }
 
+  const openTexts = prompt.isJapanese ? { japanese: prompt.text } : { translation: prompt.text };
+  const gradedTexts = {
+    translation: formatMeanings(turn.word),
+    japanese: formatSpellingWithReading(turn.word),
+  };
   return (
     <GameLayout
       turn={turn}
-      prompt={
-        prompt.isJapanese ? (
-          <PromptText japanese={prompt.text} />
-        ) : (
-          <PromptText translation={prompt.text} />
-        )
-      }
+      prompt={<PromptText {...(isGraded ? gradedTexts : openTexts)} />}
       playArea={
-        <>
-          <ThrowScoreboard
-            handThrow={isGraded ? resolveThrow(question, chosenOption) : undefined}
-            playerScore={turn.correctCount}
-            hostScore={turn.wrongCount}
-          />
-          {isGraded && <CompactWordCard word={turn.word} />}
-        </>
+        <ThrowScoreboard
+          handThrow={isGraded ? resolveThrow(question, chosenOption) : undefined}
+          playerScore={turn.correctCount}
+          hostScore={turn.wrongCount}
+        />
       }
       actions={<Button variant="plain" label={t("study.unknown")} onPress={() => chooseOption()} />}
     >

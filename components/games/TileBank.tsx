@@ -30,7 +30,6 @@ export function TileBank({ puzzle, placedTiles, onSelect }: TileBankProps): Reac
           tile={tile}
           state={placedTiles.includes(tile) ? "taken" : "available"}
           size={size}
-          label={tile.text}
           disabled={placedTiles.includes(tile)}
           onPress={() => onSelect(tile)}
         />

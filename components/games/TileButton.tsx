@@ -13,7 +13,7 @@ type TileButtonProps = {
   tile: PuzzleTile;
   state: TileState;
   size: number;
-  label: string;
+  hint?: string;
   disabled: boolean;
   onPress: () => void;
 };
@@ -22,7 +22,7 @@ export function TileButton({
   tile: { text, phrase },
   state,
   size,
-  label,
+  hint,
   disabled,
   onPress,
 }: TileButtonProps): ReactElement {
@@ -32,10 +32,15 @@ export function TileButton({
   }
 
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={handlePress} style={styles.button}>
+    <Touchable
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={handlePress}
+      style={styles.button}
+    >
       <Tile text={phrase ? undefined : text} state={state} size={size}>
         {phrase && (
-          <View aria-hidden style={[styles.phrase, state === "taken" && styles.taken]}>
+          <View style={[styles.phrase, state === "taken" && styles.taken]}>
             <Sentence phrases={[phrase]} size={PHRASE_TEXT_SIZE} />
           </View>
         )}

@@ -36,7 +36,9 @@ export function TileSlots({
   const size = useTileSize(slotCount, Spacing.screen);
   const emptyCount = isCorrect ? 0 : slotCount - placedTiles.length;
   return (
-    <View style={[styles.slots, size === MIN_TOUCH_SIZE && styles.dense]}>
+    <View
+      style={[styles.slots, size === MIN_TOUCH_SIZE && styles.dense, context && styles.sentence]}
+    >
       <FixedPhrases phrases={context?.before} />
       {placedTiles.map((tile) => (
         <TileButton
@@ -44,7 +46,7 @@ export function TileSlots({
           tile={tile}
           state={isCorrect === false ? "wrong" : "placed"}
           size={size}
-          label={t("games.removeTile", { text: tile.text })}
+          hint={t("games.removeTileHint")}
           disabled={isCorrect !== undefined}
           onPress={() => onRemove(tile)}
         />
@@ -67,4 +69,5 @@ const styles = StyleSheet.create({
   },
   // Six slots per row at a screen width of 320.
   dense: { gap: 3 },
+  sentence: { justifyContent: "flex-start" },
 });

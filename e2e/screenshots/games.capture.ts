@@ -4,6 +4,15 @@ import { getButton, openTab, signInAs } from "../support/app";
 import { answerItem, getGameCard, placeTiles } from "../support/games";
 import { defineScreenshots } from "./capture";
 
+/** Gives the browser a silent Japanese voice, so that dictation shows its audio form. */
+function stubSpeechSynthesis() {
+  Object.assign(window, { SpeechSynthesisUtterance: EventTarget });
+  Object.assign(speechSynthesis, {
+    getVoices: () => [{ voiceURI: "stub", lang: "ja-JP" }],
+    speak: (utterance: EventTarget) => utterance.dispatchEvent(new Event("start")),
+  });
+}
+
 defineScreenshots("games", async ({ page, locale, t, capture }) => {
   async function openGame(gameId: GameId) {
     await getGameCard(page, gameId, locale).getByText(t("games.noScore")).click();
@@ -19,6 +28,7 @@ defineScreenshots("games", async ({ page, locale, t, capture }) => {
     await capture(`games-${gameId}-4-wrong`);
   }
 
+  await page.addInitScript(stubSpeechSynthesis);
   await signInAs(page, "N4, day 45");
   await openTab(page, t("common.tabs.games"));
   for (const gameId of ["spelling", "kanji", "sentenceBuilding", "cloze"] as const) {
@@ -34,6 +44,7 @@ defineScreenshots("games", async ({ page, locale, t, capture }) => {
   }
 
   await openGame("dictation");
+  await getButton(page, t("study.audio.showText")).click();
   page.once("dialog", (dialog) => void dialog.accept("ぬぬぬ"));
   await getButton(page, t("games.speech.start")).click();
   await capture("games-dictation-2-transcript");
@@ -53,4 +64,14 @@ defineScreenshots("games", async ({ page, locale, t, capture }) => {
   await capture("games-summary");
   await getButton(page, t("common.done")).click();
   await capture("games-tab");
+});
+
+defineScreenshots("games with too few words", async ({ page, locale, t, capture }) => {
+  await signInAs(page, "New");
+  await getButton(page, new RegExp(t("onboarding.level.beginner"))).click();
+  await openTab(page, t("common.tabs.games"));
+  await getGameCard(page, "spelling", locale).waitFor();
+  await capture("games-locked-1-tab");
+  await getGameCard(page, "spelling", locale).click();
+  await capture("games-locked-2-game");
 });

@@ -11,8 +11,11 @@ import type { Locale } from "../../domain/locale";
 import { CATALOGS } from "../../locales";
 import { getButton } from "./app";
 
-function readLabels(elements: Locator) {
-  return elements.evaluateAll((nodes) => nodes.map((node) => node.getAttribute("aria-label")!));
+/** Omits furigana. */
+function readTexts(elements: Locator) {
+  return elements.evaluateAll((nodes) =>
+    nodes.map((node) => node.querySelector("[role=group]")?.ariaLabel ?? node.textContent)
+  );
 }
 
 async function readPrompt(page: Page) {
@@ -32,7 +35,7 @@ export async function placeTiles(
   { isCorrect = true, locale = "en" as Locale } = {}
 ) {
   const bank = page.getByTestId("tile-bank");
-  const bankTexts = await readLabels(bank.getByRole("button"));
+  const bankTexts = await readTexts(bank.getByRole("button"));
   const solution = findTileSolution(gameId, await readPrompt(page), bankTexts, locale);
   for (const name of isCorrect ? solution : bankTexts.slice(0, solution.length)) {
     await bank.getByRole("button", { name, exact: true, disabled: false }).last().click();
@@ -53,8 +56,8 @@ async function typeReading(page: Page, isCorrect: boolean, locale: Locale) {
 async function findOptionIndex(page: Page, gameId: GameId, locale: Locale) {
   const options = page.getByTestId("answer-option");
   if (gameId === "cloze") {
-    const [sentence] = await readLabels(page.getByTestId("cloze-sentence").getByRole("group"));
-    return findClozeOptionIndex(sentence!, await readLabels(options.getByRole("group")));
+    const [sentence] = await readTexts(page.getByTestId("cloze-sentence"));
+    return findClozeOptionIndex(sentence!, await readTexts(options));
   }
   const { translation, japanese } = await readPrompt(page);
   return findCorrectOptionIndex((japanese ?? translation)!, await options.allInnerTexts(), locale);
