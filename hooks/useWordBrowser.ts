@@ -9,6 +9,7 @@ import {
   type JlptLevel,
 } from "../domain/content";
 import { orderMatches, parseSearchQuery } from "../domain/search";
+import { listGroupWordIds } from "../domain/themed/groups";
 import { isVipPack } from "../storage/content/contentIndex";
 import { readForestOutline, type PackId } from "../storage/content/packs";
 import { searchWords } from "../storage/content/wordSearch";
@@ -45,7 +46,7 @@ function useFilteredWordIds(filter: WordFilter): WordIdsResult {
     ["themedWordIds", filter],
     async (database) => {
       const outline = isThemedForestId(filter) ? await readForestOutline(database, filter) : null;
-      return outline?.groups.flatMap((group) => group.wordIds) ?? [];
+      return listGroupWordIds(outline?.groups ?? []);
     }
   );
 

@@ -11,23 +11,17 @@ import { useLevelCounts } from "../../hooks/useLevelCounts";
 import { Card } from "../card/Card";
 import { Section } from "../card/Section";
 import { ChartLegend } from "../chart/ChartLegend";
+import { MissingLevelsNote } from "../status/MissingLevelsNote";
 import { Text } from "../text/Text";
 
 const LEARNING_OPACITY = 0.45;
 
-type LevelBarProps = { level: JlptLevel; counts: LevelCounts | undefined };
+type LevelBarProps = { level: JlptLevel; counts: LevelCounts };
 
 function LevelBar({ level, counts }: LevelBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { formatNumber } = useFormatters();
-  if (!counts) {
-    return (
-      <Text variant="footnote" color="foregroundMuted">
-        {t("words.missingLevels", { levels: level })}
-      </Text>
-    );
-  }
   const { knownCount, learningCount, totalCount } = counts;
   return (
     <View accessible role="img" aria-label={t("stats.levels.bar", { level, ...counts })}>
@@ -61,9 +55,11 @@ export function LevelSection(): ReactElement {
       note={t("stats.levels.note", { stage: MIN_KNOWN_STAGE })}
     >
       <Card>
-        {JLPT_LEVELS.map((level) => (
-          <LevelBar key={level} level={level} counts={getLevelCounts(level)} />
-        ))}
+        {JLPT_LEVELS.map((level) => {
+          const counts = getLevelCounts(level);
+          return counts && <LevelBar key={level} level={level} counts={counts} />;
+        })}
+        <MissingLevelsNote />
         <ChartLegend
           items={[
             { label: t("stats.levels.known"), color: "primary" },

@@ -4,27 +4,16 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
-import { isJlptLevel, JLPT_LEVELS } from "../../domain/content";
-import { useContentIndex } from "../../hooks/useContentQuery";
+import { isJlptLevel } from "../../domain/content";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useWordSearch, type WordFilter } from "../../hooks/useWordBrowser";
 import { ErrorText } from "../form/ErrorText";
 import { useTabBarInset } from "../screen/TabScreen";
 import { LoadingState } from "../status/LoadingState";
 import { MessageState } from "../status/MessageState";
+import { MissingLevelsNote } from "../status/MissingLevelsNote";
 import { Text } from "../text/Text";
 import { WordList } from "../word/WordList";
-
-function MissingLevelsNote(): ReactElement | null {
-  const { t } = useTranslation();
-  const { data: index } = useContentIndex();
-  const missingLevels = JLPT_LEVELS.filter((level) => !index?.packs.has(`words:${level}`));
-  return missingLevels.length === 0 ? null : (
-    <Text variant="footnote" color="accent">
-      {t("words.missingLevels", { levels: missingLevels.join(", ") })}
-    </Text>
-  );
-}
 
 type WordResultsProps = {
   filter: WordFilter;

@@ -11,12 +11,14 @@ defineScreenshots("words", async ({ page, t, capture }) => {
   await capture("words-1-browser");
 
   await searchField.fill("gakkoux");
+  await getButton(page, t("words.filter.clear")).waitFor();
   await capture("words-2-no-matches");
   await getButton(page, t("words.filter.clear")).click();
   await searchField.fill("gak");
+  await getButton(page, /^学校 /).waitFor();
   await capture("words-3-search");
 
-  await getButton(page, /^学校/).click();
+  await getButton(page, /^学校 /).click();
   await capture("words-4-unstarted-word");
   await getButton(page, /^校/).click();
   await getButton(page, t("words.kanji.replay")).waitFor();
@@ -33,7 +35,7 @@ defineScreenshots("words", async ({ page, t, capture }) => {
   await getButton(page, t("common.back")).click();
 
   await page.context().setOffline(true);
-  await getButton(page, /^学生/).click();
+  await getButton(page, /^学生 /).click();
   await getButton(page, /^生/).click();
   await capture("words-8-kanji-offline");
 });
