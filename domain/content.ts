@@ -128,6 +128,10 @@ export function isThemedForestId(value: unknown): value is ThemedForestId {
   return THEMED_FOREST_IDS.some((forestId) => forestId === value);
 }
 
+export function parseThemedForestId(value: unknown): ThemedForestId | undefined {
+  return isThemedForestId(value) ? value : undefined;
+}
+
 export function isJlptLevel(value: unknown): value is JlptLevel {
   return JLPT_LEVELS.some((level) => level === value);
 }

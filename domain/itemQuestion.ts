@@ -4,12 +4,13 @@ import type { KanaItem, Word } from "./content";
 import type { WordProgress } from "./learner";
 import { OPTION_COUNT, type Question } from "./question";
 import { isKanaItem, type StudyItem } from "./studyItem";
+import { buildHomophoneQuestion } from "./themed/homophoneQuestion";
 import { buildScheduledQuestion, countAttempts, type QuestionSource } from "./wordQuestion";
 
 /** Leaves room for synonyms of the target, which cannot be distractors. */
 const MIN_READABLE_POOL_SIZE = OPTION_COUNT + 2;
 
-export type ItemQuestionSource = QuestionSource & KanaQuestionSource;
+export type ItemQuestionSource = QuestionSource & KanaQuestionSource & { asksHomophones?: boolean };
 
 function listUnstartedKana(text: string, { kanaItems, isStarted }: KanaQuestionSource): KanaItem[] {
   return listKanaInText(text, kanaItems).filter(({ id }) => !isStarted(id));
@@ -49,5 +50,7 @@ export function buildItemQuestion(
     const starterSource = { ...source, pool: selectStarterPool(item, source) };
     return addKanaHints(buildScheduledQuestion(item, progress, starterSource, false), source);
   }
-  return buildScheduledQuestion(item, progress, source, typedReadingsOn);
+  return source.asksHomophones
+    ? buildHomophoneQuestion(item, source)
+    : buildScheduledQuestion(item, progress, source, typedReadingsOn);
 }

@@ -1,5 +1,6 @@
 import type { KanaItem, Pronunciation } from "./content";
 import type { ReviewMode } from "./learner";
+import type { Phrase } from "./sentence";
 
 export const OPTION_COUNT = 4;
 
@@ -9,6 +10,7 @@ export type QuestionType =
   | "typedReading"
   | "meaningToWord"
   | "listening"
+  | "homophone"
   | "romajiToKana"
   | "toHiragana"
   | "toKatakana";
@@ -29,6 +31,8 @@ export type Question = {
   /** For a question with `pronunciation`, the text form that replaces the audio. */
   prompt: QuestionText;
   pronunciation?: Pronunciation;
+  /** The sentence that `prompt` translates. */
+  sentence?: Phrase[];
   /** Empty for a question with `acceptedForms`, whose answer is typed. */
   options: QuestionOption[];
   acceptedForms?: string[];

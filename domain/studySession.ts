@@ -1,3 +1,4 @@
+import type { ThemedForestId } from "./content";
 import type { WordProgress } from "./learner";
 
 const WRONG_COUNT_TO_REPEAT_CARD = 6;
@@ -11,7 +12,13 @@ export type ActivityKind = (typeof ACTIVITY_KINDS)[number];
 const KANA_DRILLS = ["mixed", "scriptPair", "lookAlike"] as const;
 export type KanaDrill = (typeof KANA_DRILLS)[number];
 
-export type Activity = { kind: ActivityKind; wordIds: string[]; drill?: KanaDrill };
+export type Activity = {
+  kind: ActivityKind;
+  wordIds: string[];
+  drill?: KanaDrill;
+  /** The forest whose groups and question form apply. */
+  forestId?: ThemedForestId;
+};
 
 export const ROUND_SIZES: Record<ActivityKind, number> = {
   lesson: 10,

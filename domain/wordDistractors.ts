@@ -1,4 +1,4 @@
-import { getSpelling, listForms, type PartOfSpeech, type Word } from "./content";
+import { getSpelling, listForms, listSpellings, type PartOfSpeech, type Word } from "./content";
 import { foldKatakana } from "./japaneseText";
 import { iterateRandomly, type Random } from "./random";
 
@@ -57,6 +57,19 @@ function areConfusable(first: WordProfile, second: WordProfile): boolean {
     hasCommonValue(first.forms, second.synonyms) ||
     hasCommonValue(first.synonyms, second.synonyms)
   );
+}
+
+/** Returns the words that sound like `target`, but share no spelling, meaning or synonym with it. */
+export function listDistinctHomophones(target: Word, pool: readonly Word[]): Word[] {
+  const createWrittenProfile = (word: Word): WordProfile => ({
+    ...createProfile(word),
+    forms: listSpellings(word),
+  });
+  const targetProfile = createWrittenProfile(target);
+  const homophones = pool.filter(
+    (word) => word.kana === target.kana && !areConfusable(targetProfile, createWrittenProfile(word))
+  );
+  return [...new Map(homophones.map((word) => [getSpelling(word), word])).values()];
 }
 
 /** From the best match to the last resort, for a part of speech with too few words. */

@@ -18,12 +18,25 @@ export type QuestionSource = {
   random: Random;
 };
 
-function getSpellingText(word: Word): QuestionText {
+export function getSpellingText(word: Word): QuestionText {
   return { text: getSpelling(word), isJapanese: true };
 }
 
 function getMeaningText(word: Word): QuestionText {
   return { text: formatMeanings(word), isJapanese: false };
+}
+
+export function createWordOptions(
+  target: Word,
+  distractors: Word[],
+  getText: (word: Word) => QuestionText,
+  random: Random
+): QuestionOption[] {
+  return shuffleItems([target, ...distractors], random).map((option) => ({
+    ...getText(option),
+    isCorrect: option === target,
+    source: { spelling: getSpelling(option), meaning: formatMeanings(option) },
+  }));
 }
 
 /** Builds a four-option question. A word without kanji gets meaning-to-word in reading mode. */
@@ -44,11 +57,7 @@ export function buildWordQuestion(
       attemptIndex,
       random,
     });
-    return shuffleItems([word, ...distractors], random).map((option) => ({
-      ...getText(option),
-      isCorrect: option === word,
-      source: { spelling: getSpelling(option), meaning: formatMeanings(option) },
-    }));
+    return createWordOptions(word, distractors, getText, random);
   }
 
   if (mode === "meaning") {

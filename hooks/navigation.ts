@@ -3,8 +3,11 @@ import { router, type Href } from "expo-router";
 import { ROUND_SIZES, type Activity } from "../domain/studySession";
 
 /** The study screen works through `wordIds` in rounds. */
-export function getStudyHref({ kind, wordIds }: Activity): Href {
-  return { pathname: "/study", params: { kind, ids: wordIds.join(",") } };
+export function getStudyHref({ kind, wordIds, forestId }: Activity): Href {
+  return {
+    pathname: "/study",
+    params: { kind, ids: wordIds.join(","), ...(forestId && { forestId }) },
+  };
 }
 
 /** One round of today's work. Its summary offers whatever is next by then. */

@@ -1,26 +1,36 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useLearner } from "../contexts/LearnerContext";
-import { isThemedForestId } from "../domain/content";
+import { isThemedForestId, type ThemedForestId } from "../domain/content";
 import { isKanaItem, type StudyItem } from "../domain/studyItem";
+import { selectRoundGroups, type LabelledGroup } from "../domain/themed/groups";
+import { readForestOutline } from "../storage/content/packs";
 import { readStudyMaterial, type StudyMaterial } from "../storage/content/studyMaterial";
 import { isVipActive } from "../storage/learner/vip";
 import { READ_ONCE, useContentQuery } from "./useContentQuery";
 
+/** `groups` are the kanji or readings of a themed forest that introduce the round's words. */
+export type RoundMaterial = StudyMaterial & { groups: LabelledGroup[] };
+
 /** Loads a round's material, without the words that need a membership that the learner lacks. */
-export function useStudyMaterial(wordIds: string[]): UseQueryResult<StudyMaterial> {
+export function useStudyMaterial(
+  wordIds: string[],
+  forestId?: ThemedForestId
+): UseQueryResult<RoundMaterial> {
   const { store } = useLearner();
   return useContentQuery(
-    ["studyMaterial", wordIds],
+    ["studyMaterial", wordIds, forestId],
     async (database) => {
       const material = await readStudyMaterial(database, wordIds);
       const isVip = isVipActive(store.serverState.getSnapshot(), store.getTime());
       const isAllowed = (item: StudyItem): boolean =>
         isVip || isKanaItem(item) || !isThemedForestId(item.forestId);
+      const outline = isVip && forestId ? await readForestOutline(database, forestId) : null;
       return {
         ...material,
         items: material.items.filter(isAllowed),
         words: material.words.filter(isAllowed),
+        groups: selectRoundGroups(outline?.groups ?? [], material.words),
       };
     },
     READ_ONCE

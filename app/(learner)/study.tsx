@@ -11,6 +11,7 @@ import { RoundSummary } from "../../components/study/RoundSummary";
 import { StudyRound } from "../../components/study/StudyRound";
 import { DailySummaryActions, SummaryActions } from "../../components/study/SummaryActions";
 import { useLearner } from "../../contexts/LearnerContext";
+import { parseThemedForestId } from "../../domain/content";
 import {
   isActivityKind,
   parseKanaDrill,
@@ -36,7 +37,7 @@ function StudyActivity({ activity, source, unitId }: StudyActivityProps): ReactE
   const [reserveWordIds] = useState(() =>
     source === "daily" && round.kind === "lesson" ? listReserveWordIds(store, round.wordIds) : []
   );
-  const material = useStudyMaterial([...round.wordIds, ...reserveWordIds]);
+  const material = useStudyMaterial([...round.wordIds, ...reserveWordIds], round.forestId);
 
   if (!material.data?.items.length) {
     return (
@@ -82,13 +83,18 @@ function StudyActivity({ activity, source, unitId }: StudyActivityProps): ReactE
 }
 
 export default function StudyScreen(): ReactElement {
-  const { kind, ids, drill, source, unitId } = useLocalSearchParams();
+  const { kind, ids, drill, forestId, source, unitId } = useLocalSearchParams();
   if (!isActivityKind(kind) || typeof ids !== "string") {
     return <Redirect href="/" />;
   }
   return (
     <StudyActivity
-      activity={{ kind, wordIds: [...new Set(ids.split(","))], drill: parseKanaDrill(drill) }}
+      activity={{
+        kind,
+        wordIds: [...new Set(ids.split(","))],
+        drill: parseKanaDrill(drill),
+        forestId: parseThemedForestId(forestId),
+      }}
       source={source?.toString()}
       unitId={unitId?.toString()}
     />

@@ -4,7 +4,7 @@ import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
-import type { ForestId } from "../../domain/content";
+import type { ForestId, WordGroup } from "../../domain/content";
 import { groupIntoTrees } from "../../domain/tree";
 import { useAppearance } from "../../hooks/useAppearance";
 import { useProgress } from "../../hooks/useLearnerData";
@@ -17,12 +17,19 @@ type ForestViewProps = {
   forestId: ForestId;
   /** In teaching order. */
   wordIds: readonly string[];
+  /** The kanji or readings by which a tree's panel groups its words. */
+  groups?: readonly WordGroup[];
   /** The cards above the horizon. */
   children: ReactNode;
 };
 
 /** A scrolling landscape of trees, with the panel of the selected tree over it. */
-export function ForestView({ forestId, wordIds, children }: ForestViewProps): ReactElement {
+export function ForestView({
+  forestId,
+  wordIds,
+  groups = [],
+  children,
+}: ForestViewProps): ReactElement {
   const { height } = useWindowDimensions();
   const { treeSpecies } = useAppearance();
   const progress = useProgress();
@@ -80,7 +87,9 @@ export function ForestView({ forestId, wordIds, children }: ForestViewProps): Re
       />
       {selectedTree && (
         <TreePanel
+          forestId={forestId}
           tree={selectedTree}
+          groups={groups}
           progress={progress}
           now={now}
           onClose={() => setSelectedIndex(null)}

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
-import { isWordId } from "../../domain/content";
+import { isWordId, parseThemedForestId, type ForestId, type WordGroup } from "../../domain/content";
 import type { ProgressByWordId } from "../../domain/learner";
 import type { ActivityKind } from "../../domain/studySession";
 import { summarizeTree, type Tree } from "../../domain/tree";
@@ -15,13 +15,27 @@ import { BottomPanel } from "./BottomPanel";
 import { useTreeTitle } from "./TreeButton";
 import { TreeWordList } from "./TreeWordList";
 
-type TreePanelProps = { tree: Tree; progress: ProgressByWordId; now: number; onClose: () => void };
+type TreePanelProps = {
+  forestId: ForestId;
+  tree: Tree;
+  groups: readonly WordGroup[];
+  progress: ProgressByWordId;
+  now: number;
+  onClose: () => void;
+};
 
-function startActivity(kind: ActivityKind, wordIds: string[]): void {
-  router.navigate(getStudyHref({ kind, wordIds }));
+function startActivity(forestId: ForestId, kind: ActivityKind, wordIds: string[]): void {
+  router.navigate(getStudyHref({ kind, wordIds, forestId: parseThemedForestId(forestId) }));
 }
 
-export function TreePanel({ tree, progress, now, onClose }: TreePanelProps): ReactElement {
+export function TreePanel({
+  forestId,
+  tree,
+  groups,
+  progress,
+  now,
+  onClose,
+}: TreePanelProps): ReactElement {
   const { t } = useTranslation();
   const { size, dueWordIds, startedWordIds, unstartedWordIds } = summarizeTree(tree, progress, now);
   const title = useTreeTitle(tree.index, size);
@@ -34,11 +48,12 @@ export function TreePanel({ tree, progress, now, onClose }: TreePanelProps): Rea
   ];
   const lessonAction = {
     label: t(unstartedWordIds.every(isWordId) ? "forest.tree.lesson" : "beginner.tree.lesson"),
-    onPress: () => startActivity("lesson", unstartedWordIds),
+    onPress: () => startActivity(forestId, "lesson", unstartedWordIds),
   };
   const reviewAction = {
     label: t("forest.tree.review"),
-    onPress: () => startActivity("review", dueWordIds.length > 0 ? dueWordIds : startedWordIds),
+    onPress: () =>
+      startActivity(forestId, "review", dueWordIds.length > 0 ? dueWordIds : startedWordIds),
   };
 
   const header = (
@@ -59,7 +74,7 @@ export function TreePanel({ tree, progress, now, onClose }: TreePanelProps): Rea
       {size !== "unstarted" && unstartedWordIds.length > 0 && (
         <Button variant="secondary" {...lessonAction} />
       )}
-      <TreeWordList wordIds={tree.wordIds} progress={progress} />
+      <TreeWordList wordIds={tree.wordIds} groups={groups} progress={progress} />
     </BottomPanel>
   );
 }

@@ -7,6 +7,7 @@ import { Button } from "../button/Button";
 import { Headword } from "../text/Headword";
 import { Text } from "../text/Text";
 import { AudioButton } from "../word/AudioButton";
+import { Sentence } from "../word/Sentence";
 
 export function Instruction({ text }: { text: string }): ReactElement {
   return (
@@ -46,6 +47,17 @@ export function QuestionPrompt({
 }: QuestionPromptProps): ReactElement {
   const { t } = useTranslation();
   const hints = <KanaHints items={question.kanaHints ?? []} />;
+  if (question.sentence) {
+    return (
+      <>
+        <Instruction text={t(`study.prompts.${question.type}`)} />
+        <Sentence phrases={question.sentence} size={26} underlinesTarget />
+        <Text testID="question-prompt" variant="subhead" color="foregroundMuted" isCentered>
+          {question.prompt.text}
+        </Text>
+      </>
+    );
+  }
   if (!question.pronunciation || showsText) {
     return (
       <>

@@ -13,9 +13,10 @@ import {
   type SessionStep,
 } from "../../domain/studySession";
 import { closeScreen } from "../../hooks/navigation";
-import type { StudyMaterial } from "../../storage/content/studyMaterial";
+import type { RoundMaterial } from "../../hooks/useStudyMaterial";
 import { Button } from "../button/Button";
 import { ExerciseScreen } from "../screen/ExerciseScreen";
+import { GroupStep } from "../themed/GroupStep";
 import { CardStep } from "./CardStep";
 import { ReviewStep } from "./ReviewStep";
 import { VerificationStep } from "./VerificationStep";
@@ -24,7 +25,7 @@ type StudyRoundProps = {
   round: Activity;
   /** Unstarted words that can follow "I know this" on the round's last card. */
   reserveWordIds: string[];
-  material: StudyMaterial;
+  material: RoundMaterial;
   /** Called after the last answer. */
   onFinish?: () => void;
   renderSummary: (outcomes: AnswerOutcome[]) => ReactNode;
@@ -49,6 +50,9 @@ export function StudyRound({
     return createSteps({ ...round, wordIds }, store.progress.get);
   });
   const [outcomes, setOutcomes] = useState<AnswerOutcome[]>([]);
+  const [pendingGroups, setPendingGroups] = useState(
+    round.kind === "lesson" ? material.groups : []
+  );
 
   function completeQuestion(outcome: AnswerOutcome): void {
     setOutcomes([...outcomes, outcome]);
@@ -59,6 +63,17 @@ export function StudyRound({
   }
 
   function renderStep({ type, isClaimedKnown }: SessionStep, item: StudyItem): ReactElement {
+    const group = pendingGroups.find(({ wordIds }) => wordIds.includes(item.id));
+    if (group) {
+      return (
+        <GroupStep
+          key={group.label}
+          group={group}
+          kanji={material.kanjiByCharacter.get(group.label)}
+          onContinue={() => setPendingGroups(pendingGroups.filter((other) => other !== group))}
+        />
+      );
+    }
     if (type === "card") {
       const usedWordIds = [...outcomes, ...steps].map(({ wordId }) => wordId);
       const reserveWordId = reserveWordIds.find(
@@ -82,6 +97,7 @@ export function StudyRound({
       kanaItems: material.beginnerContent.kanaItems,
       isStarted: (itemId: string) => store.progress.get(itemId) !== undefined,
       drill: round.drill,
+      asksHomophones: round.forestId === "homophones" && material.groups.length > 0,
       random,
     };
     if (round.kind === "verification" && !isKanaItem(item)) {

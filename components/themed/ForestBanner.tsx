@@ -12,18 +12,18 @@ import { ROW_HEIGHT } from "../forest/ForestRow";
 import { Tile } from "../tile/Tile";
 
 const BANNER_HEIGHT = 124;
-const TREE_WIDTH = 76;
+const TREE_WIDTH = 82;
 
-type Motif = { sample: string; species: TreeSpecies; sizes: [TreeSize, TreeSize] };
+type Motif = { sample: string; species: TreeSpecies; size: TreeSize };
 
 const MOTIFS: Record<ForestId, Motif> = {
-  personal: { sample: "言葉", species: "persimmon", sizes: ["young", "grown"] },
-  beginner: { sample: "あア", species: "persimmon", sizes: ["sapling", "young"] },
-  kanji: { sample: "漢字", species: "cherry", sizes: ["young", "grown"] },
-  idioms: { sample: "猫の手", species: "maple", sizes: ["young", "grown"] },
-  loanwords: { sample: "カフェ", species: "persimmon", sizes: ["sapling", "grown"] },
-  homophones: { sample: "橋・箸", species: "ginkgo", sizes: ["grown", "grown"] },
-  advanced: { sample: "語彙", species: "persimmon", sizes: ["young", "evergreen"] },
+  personal: { sample: "言葉", species: "persimmon", size: "grown" },
+  beginner: { sample: "あア", species: "persimmon", size: "young" },
+  kanji: { sample: "漢字", species: "cherry", size: "grown" },
+  idioms: { sample: "猫の手", species: "maple", size: "grown" },
+  loanwords: { sample: "カフェ", species: "persimmon", size: "grown" },
+  homophones: { sample: "橋・箸", species: "ginkgo", size: "grown" },
+  advanced: { sample: "語彙", species: "persimmon", size: "evergreen" },
 };
 
 type ForestBannerProps = {
@@ -40,33 +40,24 @@ export function BannerCard(props: ViewProps): ReactElement {
 /** The horizon of a forest's landscape, as wide as a card. */
 export function ForestBanner({ forestId, figure }: ForestBannerProps): ReactElement {
   const width = useWindowDimensions().width - 2 * Spacing.screen;
-  const { sample, species, sizes } = MOTIFS[forestId];
+  const { sample, species, size } = MOTIFS[forestId];
   return (
     <View aria-hidden style={styles.banner}>
       <View style={styles.landscape}>
         <LandscapeRow forestId={forestId} rowIndex={0} width={width} height={ROW_HEIGHT} />
       </View>
-      <View style={styles.sample}>{figure ?? <Tile text={sample} size={44} />}</View>
-      {sizes.map((size, index) => (
-        <View key={index}>
-          <TreeArt size={size} species={species} width={TREE_WIDTH} />
-        </View>
-      ))}
+      <View style={styles.figure}>{figure ?? <Tile text={sample} size={44} />}</View>
+      <View style={styles.tree}>
+        <TreeArt size={size} species={species} width={TREE_WIDTH} />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 0, paddingHorizontal: 0, paddingVertical: 0, overflow: "hidden" },
-  banner: {
-    height: BANNER_HEIGHT,
-    flexDirection: "row",
-    alignItems: "flex-end",
-    paddingLeft: Spacing.screen,
-    paddingRight: Spacing.small,
-    paddingBottom: Spacing.tiny,
-    overflow: "hidden",
-  },
-  landscape: { position: "absolute", top: Spacing.medium, left: 0 },
-  sample: { marginRight: "auto", marginBottom: Spacing.small },
+  banner: { height: BANNER_HEIGHT, overflow: "hidden" },
+  landscape: { position: "absolute", top: Spacing.screen, left: 0 },
+  figure: { position: "absolute", left: Spacing.screen, bottom: Spacing.small },
+  tree: { position: "absolute", right: Spacing.tiny, bottom: 0 },
 });

@@ -45,7 +45,12 @@ export function ThemedForest({ forestId }: ThemedForestProps): ReactElement {
     return <LockedForest forestId={forestId} />;
   }
   return (
-    <ForestView key={forestId} forestId={forestId} wordIds={listGroupWordIds(groups)}>
+    <ForestView
+      key={forestId}
+      forestId={forestId}
+      wordIds={listGroupWordIds(groups)}
+      groups={groups}
+    >
       <ContentGate packIds={listForestPackIds(forestId, requiredLevels)} Frame={Card}>
         {groups.length > 0 && <ThemedTodayCard forestId={forestId} groups={groups} />}
       </ContentGate>

@@ -32,7 +32,7 @@ export function ThemedTodayCard({ forestId, groups }: ThemedTodayCardProps): Rea
       action={
         nextActivity && {
           label: t(isRequired ? "forest.today.start" : "forest.today.parts.newWords"),
-          onPress: () => router.navigate(getStudyHref(nextActivity)),
+          onPress: () => router.navigate(getStudyHref({ ...nextActivity, forestId })),
         }
       }
     >

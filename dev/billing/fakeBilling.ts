@@ -38,6 +38,10 @@ export function createFakeTransaction(
   };
 }
 
+export function clearFakeTransactions(storage: KeyValueStorage): Promise<void> {
+  return storage.multiRemove([STORAGE_KEY]);
+}
+
 /** A store that keeps its transactions in `storage` and asks `chooseOutcome` about each purchase. */
 export function createFakeBilling(
   storage: KeyValueStorage,

@@ -6,7 +6,7 @@ import type { Services } from "../../services/Services";
 import { loadLocale, saveSession } from "../../storage/deviceState";
 import { openLearnerStore } from "../../storage/learner/openLearnerStore";
 import { synchronizeStore } from "../../sync/synchronize";
-import { createFakeTransaction } from "../billing/fakeBilling";
+import { clearFakeTransactions, createFakeTransaction } from "../billing/fakeBilling";
 import { createFakeIdentityProvider } from "../fakeIdentityProvider";
 import { createMemoryStorage } from "../memoryStorage";
 import { createSeededRandom } from "../seededRandom";
@@ -59,6 +59,7 @@ export async function startTestSession(
     populateLearner(store, profile, { wordIds, locale, createId, random: createSeededRandom(1) });
     await synchronizeStore(store, api);
   }
+  await clearFakeTransactions(services.keyValueStorage);
   if (isVip) {
     const { receipt } = createFakeTransaction("mebae.vip.yearly", session.user.id);
     await api.POST("/billing/verify", { body: { store: "apple", receipt } });

@@ -1,0 +1,31 @@
+import type { Word } from "../content";
+import { OPTION_COUNT, type Question } from "../question";
+import { shuffleItems } from "../random";
+import { listTargetSegments, parseSentence, replaceTarget } from "../sentence";
+import { listDistinctHomophones, selectDistractors } from "../wordDistractors";
+import { createWordOptions, getSpellingText, type QuestionSource } from "../wordQuestion";
+
+/**
+ * Asks for the spelling of `word`, which its sentence gives in kana. The translation is part of the
+ * prompt, because some sentences fit two homophones (犬を飼う, 犬を買う). Words with other readings fill
+ * the options that homophones leave.
+ */
+export function buildHomophoneQuestion(word: Word, { pool, random }: QuestionSource): Question {
+  const kanjiWords = pool.filter(({ kanji }) => kanji !== null);
+  const distractors = [
+    ...shuffleItems(listDistinctHomophones(word, kanjiWords), random),
+    ...selectDistractors({ target: word, pool: kanjiWords, count: OPTION_COUNT - 1, random }),
+  ].slice(0, OPTION_COUNT - 1);
+  const phrases = parseSentence(word.exampleJa);
+  const targetReading = listTargetSegments(phrases)
+    .map(({ text, furigana }) => furigana ?? text)
+    .join("");
+  return {
+    wordId: word.id,
+    type: "homophone",
+    mode: "meaning",
+    prompt: { text: word.exampleTranslation, isJapanese: false },
+    sentence: replaceTarget(phrases, targetReading),
+    options: createWordOptions(word, distractors, getSpellingText, random),
+  };
+}
