@@ -1,4 +1,4 @@
-const { relative } = require("node:path");
+const path = require("node:path");
 
 const { withEntitlementsPlist } = require("expo/config-plugins");
 
@@ -114,4 +114,4 @@ function createConfig(root) {
   };
 }
 
-module.exports = ({ projectRoot }) => createConfig(relative(projectRoot, __dirname) || ".");
+module.exports = ({ projectRoot }) => createConfig(path.relative(projectRoot, __dirname) || ".");

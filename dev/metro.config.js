@@ -1,9 +1,9 @@
-const { join } = require("node:path");
+const path = require("node:path");
 
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
-config.watchFolders = [join(__dirname, "..")];
+config.watchFolders = [path.join(__dirname, "..")];
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push("wasm");
 

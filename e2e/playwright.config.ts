@@ -36,6 +36,7 @@ export default defineConfig({
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
     { name: "screenshots", testMatch: "screenshots/*.capture.ts" },
+    { name: "benchmarks", testMatch: "*.benchmark.ts" },
   ],
   use: {
     baseURL: APP_URL,
