@@ -4,7 +4,7 @@ import { launchLearner, navigateTo, pressButton } from "../support/app";
 import { findN5Word } from "../support/seedLearner";
 
 test("switching to Thai shows the interface and the word meanings in Thai", async () => {
-  await launchLearner({ forestWordIds: [findN5Word("学校").id] });
+  await launchLearner({ forestWordIds: [findN5Word("図書館").id] });
 
   await navigateTo("/settings");
   await pressButton(/Language/);
@@ -13,5 +13,5 @@ test("switching to Thai shows the interface and the word meanings in Thai", asyn
   await pressButton("เริ่มเรียนวันนี้");
 
   expect(screen.getByText("ตัวอย่าง")).toBeOnTheScreen();
-  expect(screen.getByText("โรงเรียน")).toBeOnTheScreen();
+  expect(screen.getByText("ห้องสมุด")).toBeOnTheScreen();
 });

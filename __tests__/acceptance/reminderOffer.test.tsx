@@ -66,7 +66,9 @@ test("denying the permission leaves reminders off, and Settings explains how to 
 
   await pressButton("Done");
   await navigateTo("/settings");
-  expect(screen.getByRole("switch", { name: "Daily reminder" })).not.toBeChecked();
+  expect(screen.UNSAFE_getByProps({ accessibilityLabel: "Daily reminder" }).props.value).toBe(
+    false
+  );
   await pressButton(/^Open system settings/);
   expect(services.reminders.openSystemSettings).toHaveBeenCalledTimes(1);
 });

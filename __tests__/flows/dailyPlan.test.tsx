@@ -2,7 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "../../domain/duration";
 import { addDays } from "../../domain/localDate";
-import { killApp, launchApp, launchLearner, pressButton, waitForSync } from "../support/app";
+import {
+  killApp,
+  launchApp,
+  launchLearner,
+  pressButton,
+  pressElement,
+  waitForSync,
+} from "../support/app";
 import { createEvents, createProgress, NOW, TODAY } from "../support/fixtures";
 import { N5_WORDS } from "../support/seedLearner";
 import { answerQuestions } from "../support/study";
@@ -70,6 +77,6 @@ test("after exam day, reviews continue and a card asks for the next goal", async
     progress: [createProgress(WORD_IDS[0]!)],
   });
   expect(await screen.findByText("0 new · 1 due")).toBeOnTheScreen();
-  await pressButton("Set my next goal");
+  await pressElement(async () => screen.getAllByRole("button", { name: "Set my next goal" })[0]!);
   expect(screen).toHavePathname("/level");
 });

@@ -19,7 +19,7 @@ export function SwitchRow({ label, detail, isOn, onChange }: SwitchRowProps): Re
       detail={detail}
       trailing={
         <Switch
-          aria-label={label}
+          accessibilityLabel={label}
           value={isOn}
           onValueChange={onChange}
           thumbColor={colors.onBadge}

@@ -56,7 +56,7 @@ describe("spelling", () => {
     const texts = listTexts(buildSpellingPuzzle(createTarget(null, "ショー"), createSource()));
 
     expect(texts).toEqual(expect.arrayContaining(["ジ", "ヨ", "ツ"]));
-    expect(texts.join("")).toMatch(/^[ァ-ヶ]{8}$/);
+    expect(texts.join("")).toMatch(/^[ァ-ヶー]{8}$/);
   });
 });
 
