@@ -8,6 +8,7 @@ import type { ErrorResponse, paths } from "./schema.generated";
 export const REQUEST_TIMEOUT_MS = 8000;
 /** An export holds every answer: several megabytes after two years. */
 const EXPORT_TIMEOUT_MS = 60_000;
+const NO_CONTENT_STATUS = 204;
 
 export type ApiClient = Client<paths> & { getAudioSource: (audioUrl: string) => AudioSource };
 
@@ -43,6 +44,17 @@ async function fetchText(
   }
 }
 
+/** On Android, Expo's fetch resolves with a partial body when the connection fails or is aborted. */
+function verifyCompleteJson(text: string): void {
+  try {
+    JSON.parse(text);
+  } catch (cause) {
+    throw new ConnectionError(`The response body is truncated at ${text.length} characters`, {
+      cause,
+    });
+  }
+}
+
 async function sendRequest(
   request: Request,
   { fetch, getTime, onServerTime }: ApiClientOptions
@@ -63,6 +75,9 @@ async function sendRequest(
   // when the platform's HTTP cache supplied a revalidated response.
   if (Date.now() - startedAt <= REQUEST_TIMEOUT_MS && !response.headers.has("ETag")) {
     onServerTime?.(Number(serverTime));
+  }
+  if (response.status !== NO_CONTENT_STATUS) {
+    verifyCompleteJson(text);
   }
   if (!response.ok) {
     const body: ErrorResponse = JSON.parse(text);

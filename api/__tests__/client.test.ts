@@ -70,6 +70,19 @@ test("the timeout also covers a body that stalls after the headers", async () =>
   expect(await result).toBeInstanceOf(ConnectionError);
 });
 
+test.each(["", '{"events":[{"id"'])(
+  "the truncated body '%s' is a connection error",
+  async (body) => {
+    const { api, onSettled } = createClient(
+      async () => new Response(body, { headers: SERVER_HEADERS })
+    );
+    await expect(api.GET("/account/export", { parseAs: "text" })).rejects.toBeInstanceOf(
+      ConnectionError
+    );
+    expect(onSettled).toHaveBeenCalledWith(expect.any(ConnectionError));
+  }
+);
+
 test.each([200, 401, 511])(
   "a captive portal's page with status %i is a connection error",
   async (status) => {
