@@ -1,4 +1,4 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { openDatabaseAsync, type SQLiteDatabase } from "expo-sqlite";
 
 export type SqlParameter = string | number | null;
 export type SqlStatement = { sql: string; parameters?: SqlParameter[] };
@@ -18,8 +18,17 @@ function runExclusively<Result>(operation: () => Promise<Result>): Promise<Resul
   return result;
 }
 
+/**
+ * On Android all handles of a file share one native connection, which closes as soon as any of them
+ * is garbage-collected. So there is one handle, and it outlives sign-out.
+ */
+let sharedHandle: SQLiteDatabase | undefined;
+
 export async function openDatabase(): Promise<SqlDatabase> {
-  const database = await openDatabaseAsync("content.db");
+  const database = await runExclusively(async () => {
+    sharedHandle ??= await openDatabaseAsync("content.db");
+    return sharedHandle;
+  });
   return {
     query: (sql, parameters = []) => runExclusively(() => database.getAllAsync(sql, parameters)),
     executeTransaction: (statements) =>
