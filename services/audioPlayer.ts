@@ -23,7 +23,12 @@ export const audioPlayer: AudioPlayer = {
     if (signal.aborted) {
       return;
     }
-    const player = createAudioPlayer(source, { updateInterval: STATUS_INTERVAL_MS });
+    const player = createAudioPlayer(source, {
+      updateInterval: STATUS_INTERVAL_MS,
+      // By default iOS deactivates the session 100 ms after a player stops. That would end the
+      // speech synthesis or recognition that has started in the meantime.
+      keepAudioSessionActive: true,
+    });
     await new Promise<void>((resolve, reject) => {
       const subscription = player.addListener("playbackStatusUpdate", (status) => {
         if (status.error) {

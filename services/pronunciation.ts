@@ -1,14 +1,25 @@
 import type { Pronunciation } from "../domain/content";
 import type { AudioSource } from "./audioPlayer";
 import type { Services } from "./Services";
+import type { Voice } from "./speechSynthesizer";
 
 /** Just under 3 s, so that the text form is on the screen within 3 s. */
 const PLAYBACK_TIMEOUT_MS = 2900;
+/** Apple's Eloquence voices sound robotic, and Google's network voices fail offline. */
+const FALLBACK_VOICE_PATTERN = /\.eloquence\.|-network$/;
 
 type PlaybackContext = Pick<Services, "audioFiles" | "audioPlayer" | "speechSynthesizer"> & {
   /** Returns null when the server cannot be reached. */
   getRemoteSource: (audioUrl: string) => AudioSource | null;
 };
+
+function selectJapaneseVoice(voices: Voice[]): Voice | undefined {
+  const japaneseVoices = voices.filter(({ language }) => /^ja([-_]|$)/i.test(language));
+  return (
+    japaneseVoices.find(({ identifier }) => !FALLBACK_VOICE_PATTERN.test(identifier)) ??
+    japaneseVoices[0]
+  );
+}
 
 async function startPlayback(
   { kana, audioUrl }: Pronunciation,
@@ -24,9 +35,7 @@ async function startPlayback(
     }
   }
   // Without an explicit Japanese voice, both platforms silently read kana in the device language.
-  const voice = (await speechSynthesizer.listVoices()).find(({ language }) =>
-    /^ja([-_]|$)/i.test(language)
-  );
+  const voice = selectJapaneseVoice(await speechSynthesizer.listVoices());
   if (!voice) {
     throw new Error("The device has no Japanese voice");
   }

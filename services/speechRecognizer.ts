@@ -1,4 +1,7 @@
-import { ExpoSpeechRecognitionModule as Recognition } from "expo-speech-recognition";
+import {
+  ExpoSpeechRecognitionModule as Recognition,
+  type SetCategoryOptions,
+} from "expo-speech-recognition";
 
 export type RecognitionResult =
   | { status: "recognized"; transcripts: string[] }
@@ -10,6 +13,12 @@ export type SpeechRecognizer = {
 };
 
 const MAX_ALTERNATIVES = 5;
+/** The library's own mode, "measurement", outlasts recognition and makes all later playback quiet. */
+const IOS_AUDIO_SESSION: SetCategoryOptions = {
+  category: "playAndRecord",
+  categoryOptions: ["defaultToSpeaker", "allowBluetooth"],
+  mode: "default",
+};
 
 export const speechRecognizer: SpeechRecognizer = {
   async recognizeSpeech(signal) {
@@ -36,7 +45,11 @@ export const speechRecognizer: SpeechRecognizer = {
         );
       });
       signal.addEventListener("abort", () => Recognition.abort());
-      Recognition.start({ lang: "ja-JP", maxAlternatives: MAX_ALTERNATIVES });
+      Recognition.start({
+        lang: "ja-JP",
+        maxAlternatives: MAX_ALTERNATIVES,
+        iosCategory: IOS_AUDIO_SESSION,
+      });
     });
   },
 };

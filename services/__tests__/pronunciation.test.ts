@@ -32,6 +32,21 @@ test("a word without a recording is spoken from its kana with a Japanese voice",
   );
 });
 
+test.each([
+  [["com.apple.eloquence.ja-JP.Eddy", "com.apple.voice.compact.ja-JP.Kyoko"], 1],
+  [["ja-jp-x-jab-network", "ja-jp-x-jab-local"], 1],
+  [["ja-jp-x-jab-network"], 0],
+])("among the voices %j, speech uses index %i", async (identifiers, expectedIndex) => {
+  const voices = identifiers.map((identifier) => ({ identifier, language: "ja-JP" }));
+  const context = createContext({ voices });
+  await playPronunciation(UNRECORDED, context, signal);
+  expect(context.speechSynthesizer.speakText).toHaveBeenCalledWith(
+    "からい",
+    voices[expectedIndex],
+    signal
+  );
+});
+
 test("playback fails when there is neither a recording nor a Japanese voice", async () => {
   expect(await playPronunciation(UNRECORDED, createContext({ voices: OTHER_VOICES }), signal)).toBe(
     false
