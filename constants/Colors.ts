@@ -5,7 +5,7 @@ const light = {
   foreground: "#33372B",
   foregroundMuted: "#625F4A",
   primary: "#3D6B48",
-  primaryContainer: "#E0E5D6",
+  primaryContainer: "#E3E8D9",
   onPrimary: "#FFFFFF",
   accent: "#A24E2B",
   error: "#B0354E",

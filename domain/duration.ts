@@ -17,3 +17,9 @@ export function roundDuration(durationMs: number): RoundedDuration {
   }
   return { unit: "days", count: Math.round(durationMs / DAY_MS) };
 }
+
+/** Formats `durationMs` as `m:ss`, rounded up to a whole second. */
+export function formatMinutesAndSeconds(durationMs: number): string {
+  const seconds = Math.ceil(durationMs / SECOND_MS);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}

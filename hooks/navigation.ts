@@ -31,6 +31,10 @@ export function openKanaCard(itemId: string): void {
   router.navigate({ pathname: "/beginner/kana/[id]", params: { id: itemId } });
 }
 
+export function openScoreCard(mockTestId: string): void {
+  router.navigate({ pathname: "/score-card/[id]", params: { id: mockTestId } });
+}
+
 /** Goes back, or to the forest when a link opened this screen directly. */
 export function closeScreen(): void {
   if (router.canGoBack()) {

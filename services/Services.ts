@@ -17,6 +17,7 @@ import type { SpeechRecognizer } from "./speechRecognizer";
 import type { SpeechSynthesizer } from "./speechSynthesizer";
 import type { SqlDatabase } from "./sqlDatabase";
 import type { TabNavigatorProps } from "./TabNavigator";
+import type { CaptureView } from "./viewCapture";
 
 /** Everything that the app needs from the device. The entry point supplies the implementations. */
 export type Services = {
@@ -37,8 +38,11 @@ export type Services = {
   speechSynthesizer: SpeechSynthesizer;
   speechRecognizer: SpeechRecognizer;
   reminders: Reminders;
+  captureView: CaptureView;
   sharing: Sharing;
   photoLibrary: PhotoLibrary;
+  /** Opens the app's page in the system settings, where a denied permission can be granted. */
+  openSystemSettings: () => Promise<void>;
   dialogs: Dialogs;
   TabNavigator: ComponentType<TabNavigatorProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

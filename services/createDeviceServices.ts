@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { getLocales } from "expo-localization";
 import * as SecureStore from "expo-secure-store";
+import { Linking } from "react-native";
 
 import { audioFiles } from "./audioFiles";
 import { audioPlayer } from "./audioPlayer";
@@ -20,6 +21,7 @@ import { speechRecognizer } from "./speechRecognizer";
 import { speechSynthesizer } from "./speechSynthesizer";
 import { openDatabase } from "./sqlDatabase";
 import { TabNavigator } from "./TabNavigator";
+import { captureView } from "./viewCapture";
 
 export function createDeviceServices(apiBaseUrl: string): Services {
   return {
@@ -42,8 +44,10 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     speechSynthesizer,
     speechRecognizer,
     reminders,
+    captureView,
     sharing,
     photoLibrary,
+    openSystemSettings: () => Linking.openSettings(),
     dialogs,
     TabNavigator,
     DateTimePicker,

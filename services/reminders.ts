@@ -1,5 +1,5 @@
 import * as Notifications from "expo-notifications";
-import { Linking, Platform } from "react-native";
+import { Platform } from "react-native";
 
 export type DailyReminder = { hour: number; minute: number; title: string; body: string };
 
@@ -12,7 +12,6 @@ export type Reminders = {
   cancelReminder: () => Promise<void>;
   /** Also reports the tap that launched the app. Returns the unsubscribe function. */
   subscribeToTaps: (listener: () => void) => () => void;
-  openSystemSettings: () => Promise<void>;
 };
 
 const CHANNEL_ID = "reminders";
@@ -82,6 +81,4 @@ export const reminders: Reminders = {
     const subscription = Notifications.addNotificationResponseReceivedListener(handleTap);
     return () => subscription.remove();
   },
-
-  openSystemSettings: () => Linking.openSettings(),
 };

@@ -70,5 +70,5 @@ test("denying the permission leaves reminders off, and Settings explains how to 
     false
   );
   await pressButton(/^Open system settings/);
-  expect(services.reminders.openSystemSettings).toHaveBeenCalledTimes(1);
+  expect(services.openSystemSettings).toHaveBeenCalledTimes(1);
 });

@@ -10,6 +10,7 @@ import type { Services } from "../../services/Services";
 import { TabNavigator } from "../../services/TabNavigator";
 import type { FakeServer } from "./FakeServer";
 
+export const CAPTURED_IMAGE_URI = "file:///tmp/capture.png";
 export const JAPANESE_VOICE = { identifier: "japanese-voice", language: "ja-JP" };
 
 /** A phone whose storage outlives a launch. Its device services are Jest mocks. */
@@ -77,10 +78,11 @@ export class TestDevice {
         scheduleReminder: jest.fn(async () => {}),
         cancelReminder: jest.fn(async () => {}),
         subscribeToTaps: jest.fn(() => () => {}),
-        openSystemSettings: jest.fn(async () => {}),
       },
+      captureView: jest.fn(async () => CAPTURED_IMAGE_URI),
       sharing: { shareImage: jest.fn(async () => {}), shareJson: jest.fn(async () => {}) },
       photoLibrary: { saveImage: jest.fn(async () => "saved" as const) },
+      openSystemSettings: jest.fn(async () => {}),
       dialogs: { requestConfirmation: jest.fn(async () => true) },
       TabNavigator,
       DateTimePicker,

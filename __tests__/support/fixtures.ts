@@ -1,6 +1,6 @@
 import type { Word } from "../../domain/content";
 import { DAY_MS } from "../../domain/duration";
-import type { Plan, ReviewEvent, RewardClaim, WordProgress } from "../../domain/learner";
+import type { MockTest, Plan, ReviewEvent, RewardClaim, WordProgress } from "../../domain/learner";
 import { addDays, parseLocalDate } from "../../domain/localDate";
 
 /** Monday 11 January 2027, 10:00 in the tests' time zone. */
@@ -60,6 +60,18 @@ export function createPlan(overrides: Partial<Plan> = {}): Plan {
     startDate: "2027-01-01",
     reviewBufferDays: 7,
     updatedAt: NOW - 10 * DAY_MS,
+    ...overrides,
+  };
+}
+
+export function createMockTest(id: string, overrides: Partial<MockTest> = {}): MockTest {
+  return {
+    id,
+    level: "N5",
+    score: 110,
+    max: 180,
+    durationSec: 900,
+    at: NOW - DAY_MS,
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import { readSnapshotWords } from "../../dev/node/contentSnapshot";
 import {
   createDefaultSettings,
+  type MockTest,
   type Plan,
   type ReviewEvent,
   type RewardClaim,
@@ -24,6 +25,7 @@ export type LearnerSeed = {
   progress?: WordProgress[];
   events?: ReviewEvent[];
   rewardClaims?: RewardClaim[];
+  mockTests?: MockTest[];
   /** Defaults to the words that have progress. */
   forestWordIds?: string[];
 };
@@ -31,7 +33,15 @@ export type LearnerSeed = {
 /** Gives `account` the data of a learner who has finished onboarding. */
 export function seedLearner(
   account: FakeAccount,
-  { settings, plan = {}, progress = [], events = [], rewardClaims = [], forestWordIds }: LearnerSeed
+  {
+    settings,
+    plan = {},
+    progress = [],
+    events = [],
+    rewardClaims = [],
+    mockTests = [],
+    forestWordIds,
+  }: LearnerSeed
 ) {
   account.settings = {
     ...createDefaultSettings("en"),
@@ -43,6 +53,7 @@ export function seedLearner(
   account.progress.merge(progress);
   account.events.merge(events);
   account.rewardClaims.merge(rewardClaims);
+  account.mockTests.merge(mockTests);
   const wordIds = forestWordIds ?? (plan ? progress.map((record) => record.wordId) : []);
   account.memberships.merge(appendWords({ memberships: [], progress: new Map() }, wordIds, 1));
 }

@@ -7,6 +7,7 @@ import { useLearner } from "../../contexts/LearnerContext";
 import { useSession } from "../../contexts/SessionContext";
 import { useAccountLocale } from "../../hooks/useAccountLocale";
 import { useDailyReminder } from "../../hooks/useDailyReminder";
+import { useAttemptResumption } from "../../hooks/useMockTests";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { useSyncOnAppStateChange } from "../../hooks/useSyncOnAppStateChange";
 
@@ -19,6 +20,7 @@ function LearnerStack(): ReactElement {
   useAccountLocale();
   useSyncOnAppStateChange();
   useDailyReminder();
+  useAttemptResumption();
 
   if (lastSyncedAt === null) {
     return <FirstSync />;

@@ -12,24 +12,32 @@ const VALUE_AXIS_WIDTH = 36;
 const TICK_WIDTH = 56;
 const MAX_LARGE_MARKER_COUNT = 14;
 
-/** A null `value` is a gap in the line. `tick` is the text under the point. */
-type Point = { value: number | null; tick?: string };
+/** A null `value` is a gap in the line. `label` is above the point and `tick` on the axis. */
+type Point = { value: number | null; label?: string; tick?: string };
+type HorizontalLine = { value: number; label: string };
 
 type LineChartProps = {
   points: Point[];
-  /** Horizontal lines. The lowest and the highest set the range of the value axis. */
-  gridLines: { value: number; label: string }[];
+  /** The lowest and the highest set the range of the value axis. */
+  gridLines: HorizontalLine[];
+  goalLine?: HorizontalLine;
   /** The data in words, for screen readers. */
   description: string;
 };
 
-export function LineChart({ points, gridLines, description }: LineChartProps): ReactElement {
+export function LineChart({
+  points,
+  gridLines,
+  goalLine,
+  description,
+}: LineChartProps): ReactElement {
   const colors = useColors();
   const minValue = Math.min(...gridLines.map((line) => line.value));
   const maxValue = Math.max(...gridLines.map((line) => line.value));
   const getX = (index: number): `${number}%` => `${(100 * (index + 0.5)) / points.length}%`;
   const getY = (value: number): number =>
     VERTICAL_INSET + (PLOT_HEIGHT * (maxValue - value)) / (maxValue - minValue);
+  const getLabelTop = (value: number): number => getY(value) - Type.caption.lineHeight - 2;
   const markerRadius = points.length > MAX_LARGE_MARKER_COUNT ? 2.5 : 4.5;
   const textProps = {
     variant: "caption",
@@ -79,8 +87,43 @@ export function LineChart({ points, gridLines, description }: LineChartProps): R
             strokeDasharray={[3, 4]}
           />
         ))}
+        {goalLine && (
+          <Line
+            x1="0%"
+            x2="100%"
+            y1={getY(goalLine.value)}
+            y2={getY(goalLine.value)}
+            stroke={colors.accent}
+            strokeWidth={1.5}
+            strokeDasharray={[5, 4]}
+          />
+        )}
         {points.map(renderPoint)}
       </Svg>
+      <View style={styles.annotations}>
+        {goalLine && (
+          <Text
+            {...textProps}
+            color="accent"
+            style={[styles.valueLabel, { top: getLabelTop(goalLine.value) }]}
+          >
+            {goalLine.label}
+          </Text>
+        )}
+        {points.map(({ value, label }, index) =>
+          label && value !== null ? (
+            <Text
+              key={index}
+              {...textProps}
+              color="foreground"
+              isCentered
+              style={[styles.tick, { left: getX(index), top: getLabelTop(value) - markerRadius }]}
+            >
+              {label}
+            </Text>
+          ) : null
+        )}
+      </View>
       <View style={styles.ticks}>
         {points.map(({ tick }, index) =>
           tick ? (
@@ -101,6 +144,7 @@ export function LineChart({ points, gridLines, description }: LineChartProps): R
 
 const styles = StyleSheet.create({
   chart: { paddingLeft: VALUE_AXIS_WIDTH },
+  annotations: { position: "absolute", top: 0, left: VALUE_AXIS_WIDTH, right: 0 },
   valueLabel: { position: "absolute", left: 0 },
   ticks: { height: Type.caption.lineHeight },
   tick: { position: "absolute", width: TICK_WIDTH, marginLeft: -TICK_WIDTH / 2 },

@@ -32,6 +32,8 @@ type AnswerOptionProps = {
   state: OptionState;
   /** Omitted once the question is answered. */
   onPress?: () => void;
+  /** Makes the option a radio button, for a choice that can be changed. */
+  isChecked?: boolean;
   leading?: ReactNode;
   children: ReactNode;
 };
@@ -39,6 +41,7 @@ type AnswerOptionProps = {
 export function AnswerOption({
   state,
   onPress,
+  isChecked,
   leading,
   children,
 }: AnswerOptionProps): ReactElement {
@@ -48,6 +51,8 @@ export function AnswerOption({
   return (
     <Touchable
       testID="answer-option"
+      role={isChecked === undefined ? "button" : "radio"}
+      aria-checked={isChecked}
       disabled={!onPress}
       onPress={onPress}
       style={[styles.option, { backgroundColor: colors[background], borderColor: colors[border] }]}

@@ -13,7 +13,7 @@ import { ReminderTimeRow } from "./ReminderTimeRow";
 
 export function ReminderSettings(): ReactElement {
   const { t } = useTranslation();
-  const { reminders, errorReporter } = useServices();
+  const { openSystemSettings, errorReporter } = useServices();
   const { settings } = useSettings();
   const { time, isOn, hasPermission, request, enableReminders, disableReminders, setTime } =
     useReminders();
@@ -34,7 +34,7 @@ export function ReminderSettings(): ReactElement {
             label={t("reminders.openSettings")}
             detail={t("reminders.openSettingsDetail")}
             color="primary"
-            onPress={() => void reminders.openSystemSettings().catch(errorReporter.reportError)}
+            onPress={() => void openSystemSettings().catch(errorReporter.reportError)}
           />
         )}
       </ListGroup>

@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 import { drawSecureRandom } from "../../services/secureRandom";
 import type { Services } from "../../services/Services";
 import { openDatabase } from "../../services/sqlDatabase";
+import { captureView } from "../../services/viewCapture";
 import { createStandIns } from "../standIns";
 import { audioFiles, audioPlayer } from "./audio";
 import { DateTimePicker } from "./DateTimePicker";
@@ -33,8 +34,10 @@ export function createBrowserServices(): Services {
     speechSynthesizer,
     speechRecognizer,
     reminders,
+    captureView,
     sharing,
     photoLibrary,
+    openSystemSettings: async () => alert("A phone opens its system settings here."),
     dialogs: {
       requestConfirmation: async ({ title, message }) => confirm(`${title}\n\n${message}`),
     },

@@ -12,5 +12,4 @@ export const reminders: Reminders = {
   scheduleReminder: async (reminder) => console.info("Scheduled a daily reminder", reminder),
   cancelReminder: async () => {},
   subscribeToTaps: () => () => {},
-  openSystemSettings: async () => alert("A phone opens its system settings here."),
 };

@@ -32,7 +32,13 @@ const VARIANTS: Variant[] = [
   { name: "vi-320", locale: "vi", viewport: SMALL_PHONE },
 ];
 
-type Scene = { page: Page; locale: Locale; t: TFunction; capture: (name: string) => Promise<void> };
+type Scene = {
+  page: Page;
+  locale: Locale;
+  t: TFunction;
+  capture: (name: string) => Promise<void>;
+  getImagePath: (name: string) => string;
+};
 
 /** A browser has no system font scale, so this applies a scale of 2 within each text's own limit. */
 function enlargeText() {
@@ -77,6 +83,7 @@ export function defineScreenshots(title: string, visitScreens: (scene: Scene) =>
       test.use({ locale, colorScheme: colorScheme ?? "light", viewport });
       test(title, async ({ page }) => {
         test.slow();
+        const getImagePath = (name: string) => join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
         async function capture(name: string) {
           await page.waitForTimeout(ANIMATION_DURATION_MS);
           if (hasLargeText) {
@@ -84,12 +91,12 @@ export function defineScreenshots(title: string, visitScreens: (scene: Scene) =>
             await page.waitForTimeout(ANIMATION_DURATION_MS);
           }
           await page.screenshot({
-            path: join(OUTPUT_DIRECTORY, variantName, `${name}.png`),
+            path: getImagePath(name),
             style: "[data-testid=test-logins], .__expo_fast_refresh { display: none }",
           });
           expect.soft(await listSeriousViolations(page), name).toEqual([]);
         }
-        await visitScreens({ page, locale, t: createI18n(locale).t, capture });
+        await visitScreens({ page, locale, t: createI18n(locale).t, capture, getImagePath });
       });
     });
   }

@@ -2,6 +2,8 @@ import { boolean, nullable, number, picklist, record, string, type GenericSchema
 
 import { FOREST_IDS } from "../../domain/content";
 import {
+  attemptSchema,
+  attemptTimerSchema,
   diagnosisDraftSchema,
   forestCatalogSchema,
   INITIAL_SERVER_STATE,
@@ -98,6 +100,14 @@ export class LearnerStore extends StoreRegistry {
     null
   );
   readonly forestCatalog = this.addValue("forestCatalog", forestCatalogSchema, []);
+  /** The running mock test, or the last one. */
+  readonly attempt = this.addValue("attempt", nullable(attemptSchema), null);
+  /** Separate from `attempt`, because it is written every second. */
+  readonly attemptTimer = this.addValue("attemptTimer", attemptTimerSchema, {
+    deadline: 0,
+    lastSeenAt: 0,
+    clockOffsetMs: 0,
+  });
 
   /** Returns the current time, corrected for a wrong device clock. */
   getTime(): number {

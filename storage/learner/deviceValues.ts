@@ -12,6 +12,8 @@ import {
 } from "valibot";
 
 import { JLPT_LEVELS } from "../../domain/content";
+import { ATTEMPT_STATUSES } from "../../domain/exam/attempt";
+import { ITEM_TYPES } from "../../domain/exam/testItem";
 import { REVIEW_MODES } from "../../domain/learner";
 
 /** What the last pull said. It is one value, so the totals always belong to the revision. */
@@ -63,3 +65,28 @@ export const diagnosisDraftSchema = object({
   answers: array(object({ wordId: string(), level: picklist(JLPT_LEVELS), isCorrect: boolean() })),
 });
 export type DiagnosisDraft = InferOutput<typeof diagnosisDraftSchema>;
+
+export const attemptSchema = object({
+  id: string(),
+  level: picklist(JLPT_LEVELS),
+  status: picklist(ATTEMPT_STATUSES),
+  items: array(
+    object({
+      type: picklist(ITEM_TYPES),
+      wordId: nullable(string()),
+      prompt: string(),
+      options: array(string()),
+      answerIndex: number(),
+      points: number(),
+      chosenIndex: nullable(number()),
+      isFlagged: boolean(),
+    })
+  ),
+  currentIndex: number(),
+});
+
+export const attemptTimerSchema = object({
+  deadline: number(),
+  lastSeenAt: number(),
+  clockOffsetMs: number(),
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CompanionsSection } from "../../../components/rewards/CompanionsSection";
+import { MockTestSection } from "../../../components/scores/MockTestSection";
 import { TabScreen, TabScrollContent } from "../../../components/screen/TabScreen";
 import { PlanStatusCard } from "../../../components/stats/PlanStatusCard";
 import { PlanTarget } from "../../../components/stats/PlanTarget";
@@ -13,6 +14,7 @@ export default function ProgressScreen(): ReactElement {
     <TabScreen title={t("common.tabs.progress")} accessory={<PlanTarget />}>
       <TabScrollContent>
         <PlanStatusCard />
+        <MockTestSection />
         <StatsSummarySection />
         <CompanionsSection />
       </TabScrollContent>
