@@ -12,6 +12,7 @@ import type { KeyValueStorage, SecureStorage } from "./keyValueStorage";
 import type { Network } from "./network";
 import type { PhotoLibrary } from "./photoLibrary";
 import type { Reminders } from "./reminders";
+import type { ScreenReader } from "./screenReader";
 import type { Sharing } from "./sharing";
 import type { SpeechRecognizer } from "./speechRecognizer";
 import type { SpeechSynthesizer } from "./speechSynthesizer";
@@ -44,6 +45,7 @@ export type Services = {
   /** Opens the app's page in the system settings, where a denied permission can be granted. */
   openSystemSettings: () => Promise<void>;
   dialogs: Dialogs;
+  screenReader: ScreenReader;
   TabNavigator: ComponentType<TabNavigatorProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 };

@@ -14,6 +14,7 @@ import { createIdentityProviders } from "./identityProviders";
 import { network } from "./network";
 import { photoLibrary } from "./photoLibrary";
 import { reminders } from "./reminders";
+import { screenReader } from "./screenReader";
 import { drawSecureRandom } from "./secureRandom";
 import type { Services } from "./Services";
 import { sharing } from "./sharing";
@@ -49,6 +50,7 @@ export function createDeviceServices(apiBaseUrl: string): Services {
     photoLibrary,
     openSystemSettings: () => Linking.openSettings(),
     dialogs,
+    screenReader,
     TabNavigator,
     DateTimePicker,
   };

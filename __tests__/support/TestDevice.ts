@@ -84,6 +84,7 @@ export class TestDevice {
       photoLibrary: { saveImage: jest.fn(async () => "saved" as const) },
       openSystemSettings: jest.fn(async () => {}),
       dialogs: { requestConfirmation: jest.fn(async () => true) },
+      screenReader: { announceMessage: jest.fn(), focusElement: jest.fn() },
       TabNavigator,
       DateTimePicker,
     };

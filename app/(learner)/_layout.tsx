@@ -8,6 +8,7 @@ import { useSession } from "../../contexts/SessionContext";
 import { useAccountLocale } from "../../hooks/useAccountLocale";
 import { useDailyReminder } from "../../hooks/useDailyReminder";
 import { useAttemptResumption } from "../../hooks/useMockTests";
+import { useOfflineAnnouncement } from "../../hooks/useOfflineAnnouncement";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { useSyncOnAppStateChange } from "../../hooks/useSyncOnAppStateChange";
 
@@ -21,6 +22,7 @@ function LearnerStack(): ReactElement {
   useSyncOnAppStateChange();
   useDailyReminder();
   useAttemptResumption();
+  useOfflineAnnouncement();
 
   if (lastSyncedAt === null) {
     return <FirstSync />;

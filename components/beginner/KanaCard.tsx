@@ -10,6 +10,7 @@ import { IconButton } from "../button/IconButton";
 import { Card } from "../card/Card";
 import { Section } from "../card/Section";
 import { ListGroup } from "../list-group/ListGroup";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 import { AudioButton } from "../word/AudioButton";
@@ -84,9 +85,9 @@ export function KanaCard({
         <KanaComparison item={item} kanaItems={kanaItems} drill={drill} />
       )}
       <Card style={[styles.card, !isCombo && styles.writingCard]}>
-        <Text variant="sectionHeader" color="foregroundMuted" isCentered>
+        <FocusedHeading variant="sectionHeader" color="foregroundMuted" isCentered>
           {[caption, t(`beginner.scripts.${item.script}`)].filter(Boolean).join(" · ")}
-        </Text>
+        </FocusedHeading>
         {isCombo ? (
           <>
             <KanaHeading item={item} />

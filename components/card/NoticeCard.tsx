@@ -31,7 +31,7 @@ export function NoticeCard({
     <Card>
       <View style={styles.row}>
         {art}
-        <View aria-live="polite" style={styles.texts}>
+        <View style={styles.texts}>
           <Text role="heading" variant="headline" style={onDismiss && styles.insetTitle}>
             {title}
           </Text>

@@ -57,6 +57,7 @@ export function BottomPanel({ header, onClose, children }: BottomPanelProps): Re
     <Animated.View entering={SlideInDown} exiting={SlideOutDown} style={styles.position}>
       <Animated.View
         testID="bottom-panel"
+        onAccessibilityEscape={onClose}
         style={[styles.panel, { backgroundColor: colors.surface }, dragStyle]}
       >
         <GestureDetector gesture={createSwipeGesture().withTestId("panel-swipe")}>

@@ -10,6 +10,7 @@ import type { ActivityKind } from "../../domain/studySession";
 import { summarizeTree, type Tree } from "../../domain/tree";
 import { getStudyHref } from "../../hooks/navigation";
 import { Button } from "../button/Button";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { BottomPanel } from "./BottomPanel";
 import { useTreeTitle } from "./TreeButton";
@@ -59,9 +60,9 @@ export function TreePanel({
   const header = (
     <View style={styles.header}>
       <View style={styles.titles}>
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.1}>
+        <FocusedHeading key={tree.index} variant="title" maxFontSizeMultiplier={1.1}>
           {title}
-        </Text>
+        </FocusedHeading>
         <Text variant="footnote" color="foregroundMuted" maxFontSizeMultiplier={1.2}>
           {details.filter(Boolean).join(" · ")}
         </Text>

@@ -55,6 +55,7 @@ export function ClozeBoard({ options, turn }: ClozeBoardProps): ReactElement {
       {visibleOptions.map((option) => (
         <AnswerOption
           key={joinSegmentText(option.phrase)}
+          japaneseLabel={joinSegmentText(option.phrase)}
           state={answer ? getGradedState(option.isCorrect, option === chosenOption) : "idle"}
           onPress={answer ? undefined : () => chooseOption(option)}
         >

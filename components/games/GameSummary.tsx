@@ -20,6 +20,7 @@ import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScreenFrame } from "../screen/ScreenFrame";
 import { ScrollContent } from "../screen/ScrollContent";
 import { TapShield } from "../screen/TapShield";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { WordRow } from "../word/WordRow";
 import { GameHost } from "./GameHost";
@@ -61,9 +62,9 @@ export function GameSummary({
             <Text variant="sectionHeader" color="foregroundMuted" isCentered>
               {t(`games.names.${gameId}`)}
             </Text>
-            <Text role="heading" variant="largeTitle" isCentered>
+            <FocusedHeading variant="largeTitle" isCentered>
               {t(`games.summary.titles.${rating}`)}
-            </Text>
+            </FocusedHeading>
             <Text color="foregroundMuted" isCentered>
               {gameId === "rockPaperScissors"
                 ? t("games.throw.finalScore", { playerScore: score, hostScore: missedWords.length })

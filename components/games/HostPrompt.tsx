@@ -6,6 +6,7 @@ import { Radius, Spacing } from "../../constants/Layout";
 import type { GameId } from "../../domain/learner";
 import { Card } from "../card/Card";
 import { Icon } from "../icon/Icon";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 import { GameHost } from "./GameHost";
@@ -76,15 +77,14 @@ export function HostPrompt({
       <Card style={[styles.bubble, isShortScreen && styles.shortBubble]}>
         <View style={styles.heading}>
           {reaction && <Icon name={reaction.icon} color={reaction.color} size={18} />}
-          <Text
-            role="heading"
+          <FocusedHeading
             variant="sectionHeader"
             color={reaction?.color ?? "foregroundMuted"}
             maxFontSizeMultiplier={1.4}
             style={styles.headingText}
           >
             {reaction ? t(`study.${grade}`) : instruction}
-          </Text>
+          </FocusedHeading>
         </View>
         {children}
       </Card>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Spacing } from "../../constants/Layout";
 import { useServices } from "../../contexts/ServicesContext";
 import { selectSpokenAnswer, type DictationAnswer } from "../../domain/games/dictation";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import type { RecognitionResult } from "../../services/speechRecognizer";
 import { Button } from "../button/Button";
 import { ErrorText } from "../form/ErrorText";
@@ -24,6 +25,11 @@ export function SpeechInput({ acceptedForms, onAnswer }: SpeechInputProps): Reac
   const { speechRecognizer } = useServices();
   const [state, setState] = useState<SpeechState>({ status: "idle" });
   const isListening = state.status === "listening";
+  useAnnouncement(
+    state.status === "unconfirmed"
+      ? `${t("games.speech.transcript")} ${state.answer.text}`
+      : undefined
+  );
 
   const handleResult = useEffectEvent((result: RecognitionResult) => {
     if (result.status !== "recognized") {

@@ -33,6 +33,8 @@ export function TileButton({
 
   return (
     <Touchable
+      aria-label={text}
+      accessibilityLanguage="ja"
       accessibilityHint={hint}
       disabled={disabled}
       onPress={handlePress}

@@ -8,6 +8,7 @@ import { object, pipe, regex, transform } from "valibot";
 
 import { readBody } from "../../api/client";
 import { useSession } from "../../contexts/SessionContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { useCodeRequest } from "../../hooks/useCodeRequest";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -47,6 +48,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   });
   const submitForm = handleSubmit(({ code }) => signIn.mutate(code));
   useBackHandler(onChangeEmail);
+  useAnnouncement(codeRequest.isSuccess ? t("onboarding.code.resent") : undefined);
 
   function resendCode(): void {
     signIn.reset();

@@ -76,7 +76,7 @@ export function DiagnosisQuiz({ targetLevel, levels }: DiagnosisQuizProps): Reac
     >
       <QuestionLayout
         stateKey={question.wordId}
-        prompt={<TextPrompt question={question} />}
+        prompt={<TextPrompt key={question.wordId} question={question} />}
         actions={
           <Button variant="plain" label={t("study.unknown")} onPress={() => submitAnswer(false)} />
         }

@@ -35,6 +35,8 @@ type AnswerOptionProps = {
   /** Makes the option a radio button, for a choice that can be changed. */
   isChecked?: boolean;
   leading?: ReactNode;
+  /** The text of a Japanese option. A screen reader takes the language from the button, not its children. */
+  japaneseLabel?: string;
   children: ReactNode;
 };
 
@@ -43,24 +45,30 @@ export function AnswerOption({
   onPress,
   isChecked,
   leading,
+  japaneseLabel,
   children,
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { background, border, text } = OPTION_COLORS[state];
+  const isMarked = state === "correct" || state === "incorrect";
+  const label = isMarked ? undefined : japaneseLabel;
   return (
     <Touchable
       testID="answer-option"
       role={isChecked === undefined ? "button" : "radio"}
       aria-checked={isChecked}
+      aria-label={label}
+      accessibilityLanguage={label && "ja"}
       disabled={!onPress}
       onPress={onPress}
       style={[styles.option, { backgroundColor: colors[background], borderColor: colors[border] }]}
     >
       {leading}
       <View style={styles.content}>{children}</View>
-      {(state === "correct" || state === "incorrect") && (
-        <View role="img" aria-label={t(`study.${state}`)}>
+      {isMarked && (
+        // React Native would flatten this layout-only view, and drop its label with it.
+        <View collapsable={false} role="img" aria-label={t(`study.${state}`)}>
           <Icon name={state === "correct" ? "check" : "close"} color={text} />
         </View>
       )}

@@ -65,6 +65,7 @@ export function AnswerOptions({
       <AnswerOption
         key={option.text}
         state={state}
+        japaneseLabel={option.isJapanese ? option.text : undefined}
         leading={renderLeading?.(optionIndex)}
         onPress={isGraded ? undefined : () => onChoose(option)}
       >

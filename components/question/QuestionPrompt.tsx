@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { Question } from "../../domain/question";
 import { KanaHints } from "../beginner/KanaHints";
 import { Button } from "../button/Button";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { Headword } from "../text/Headword";
 import { Text } from "../text/Text";
 import { AudioButton } from "../word/AudioButton";
@@ -11,9 +12,9 @@ import { Sentence } from "../word/Sentence";
 
 export function Instruction({ text }: { text: string }): ReactElement {
   return (
-    <Text role="heading" variant="sectionHeader" color="foregroundMuted" isCentered>
+    <FocusedHeading variant="sectionHeader" color="foregroundMuted" isCentered>
       {text}
-    </Text>
+    </FocusedHeading>
   );
 }
 

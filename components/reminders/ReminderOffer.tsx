@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useAppearance } from "../../hooks/useAppearance";
 import { useReminders } from "../../hooks/useReminders";
 import { useSettings } from "../../hooks/useSettings";
@@ -21,6 +22,8 @@ function OfferCard({ onDecline }: { onDecline: () => void }): ReactElement {
 
   const outcome = isOn ? "granted" : "denied";
   const step = request.isSuccess ? outcome : "question";
+  const title = t(`reminders.offer.${step}.title`);
+  useAnnouncement(request.isSuccess ? title : undefined);
   return (
     <NoticeCard
       art={
@@ -30,7 +33,7 @@ function OfferCard({ onDecline }: { onDecline: () => void }): ReactElement {
           mood={isOn ? "happy" : "neutral"}
         />
       }
-      title={t(`reminders.offer.${step}.title`)}
+      title={title}
       messages={[t(`reminders.offer.${step}.message`)]}
     >
       {step !== "denied" && <ReminderTimeRow time={time} onChange={setTime} />}

@@ -1,11 +1,12 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 
 import { Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
+import { useServices } from "../../contexts/ServicesContext";
 import { CHECK_IN_FRUIT } from "../../domain/rewards";
 import { useIncreaseProgress } from "../../hooks/useAnimationProgress";
 import { useColors } from "../../hooks/useColors";
@@ -20,6 +21,7 @@ const BOUNCE_DURATION_MS = 700;
 
 export function CheckInButton(): ReactElement {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const colors = useColors();
   const { store } = useLearner();
   const hasCheckedIn = useHasCheckedIn();
@@ -35,7 +37,7 @@ export function CheckInButton(): ReactElement {
   function handleCheckIn(): void {
     claimCheckIn(store);
     void notificationAsync(NotificationFeedbackType.Success);
-    AccessibilityInfo.announceForAccessibility(confirmation);
+    screenReader.announceMessage(confirmation);
   }
 
   if (!hasCheckedIn) {

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
 import {
@@ -10,6 +10,7 @@ import {
   MIN_CHEST_FRUIT,
   type ChestState,
 } from "../../domain/rewards";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { ProgressBar } from "../progress/ProgressBar";
 import { Text } from "../text/Text";
 
@@ -35,9 +36,7 @@ function getChestTitle(chest: ChestState, t: TFunction): string {
 export function ChestCaption({ chest }: { chest: ChestState }): ReactElement {
   const { t } = useTranslation();
   const title = getChestTitle(chest, t);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <View style={styles.caption}>
       <Text role="heading" variant="largeTitle" isCentered>

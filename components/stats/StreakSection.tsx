@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "../../constants/Layout";
+import { useServices } from "../../contexts/ServicesContext";
 import type { TotalsByDate } from "../../domain/dailyTotals";
 import type { LocalDate } from "../../domain/localDate";
 import { getMonthStart } from "../../domain/stats/calendar";
@@ -15,14 +16,22 @@ import { Section } from "../card/Section";
 import { Text } from "../text/Text";
 import { MonthGrid } from "./MonthGrid";
 
+const YEAR_AND_MONTH: Intl.DateTimeFormatOptions = { year: "numeric", month: "long" };
+
 type StreakSectionProps = { totals: TotalsByDate; today: LocalDate };
 
 export function StreakSection({ totals, today }: StreakSectionProps): ReactElement {
   const { t } = useTranslation();
+  const { screenReader } = useServices();
   const { formatDate, formatNumber } = useFormatters();
   const [monthOffset, setMonthOffset] = useState(0);
   const reviewDates = [...totals.keys()];
   const monthStart = getMonthStart(today, monthOffset);
+
+  function showMonth(offset: number): void {
+    setMonthOffset(offset);
+    screenReader.announceMessage(formatDate(getMonthStart(today, offset), YEAR_AND_MONTH));
+  }
   return (
     <Section title={t("stats.streak.title")}>
       <Card>
@@ -45,19 +54,19 @@ export function StreakSection({ totals, today }: StreakSectionProps): ReactEleme
                 <IconButton
                   icon="back"
                   label={t("stats.streak.previousMonth")}
-                  onPress={() => setMonthOffset(monthOffset - 1)}
+                  onPress={() => showMonth(monthOffset - 1)}
                 />
               )}
             </View>
-            <Text aria-live="polite" isCentered maxFontSizeMultiplier={1.4} style={styles.month}>
-              {formatDate(monthStart, { year: "numeric", month: "long" })}
+            <Text isCentered maxFontSizeMultiplier={1.4} style={styles.month}>
+              {formatDate(monthStart, YEAR_AND_MONTH)}
             </Text>
             <View style={styles.buttonSlot}>
               {monthOffset < 0 && (
                 <IconButton
                   icon="forward"
                   label={t("stats.streak.nextMonth")}
-                  onPress={() => setMonthOffset(monthOffset + 1)}
+                  onPress={() => showMonth(monthOffset + 1)}
                 />
               )}
             </View>

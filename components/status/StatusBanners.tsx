@@ -23,7 +23,7 @@ export function StatusBanners(): ReactElement {
       {isOffline && (
         <View
           role="status"
-          aria-live="polite"
+
           style={[styles.banner, { backgroundColor: colors.tile }]}
         >
           <Icon name="offline" size={18} color="foreground" />

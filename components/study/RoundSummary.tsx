@@ -14,6 +14,7 @@ import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScreenFrame } from "../screen/ScreenFrame";
 import { ScrollContent } from "../screen/ScrollContent";
 import { TapShield } from "../screen/TapShield";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { OutcomeList } from "./OutcomeList";
 
@@ -53,9 +54,9 @@ export function RoundSummary({
                 label={t("study.summary.accuracy")}
               />
             </Animated.View>
-            <Text role="heading" variant="largeTitle" isCentered style={styles.title}>
+            <FocusedHeading variant="largeTitle" isCentered style={styles.title}>
               {t(`study.summary.titles.${titleKey}`)}
-            </Text>
+            </FocusedHeading>
             <Text color="foregroundMuted" isCentered>
               {t("study.summary.score", {
                 correctCount: correctOutcomes.length,

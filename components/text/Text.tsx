@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -19,6 +19,7 @@ export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
+  ref?: Ref<NativeText>;
 };
 
 export function useTextStyle(variant: TextVariant): TextStyle {

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
 import { isJlptLevel } from "../../domain/content";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { useWordSearch, type WordFilter } from "../../hooks/useWordBrowser";
 import { ErrorText } from "../form/ErrorText";
@@ -32,16 +33,19 @@ export function WordResults({
   const bottomInset = useTabBarInset();
   const { wordIds, error } = useWordSearch(filter, searchText);
   const errorMessage = useErrorMessage(error);
+  const isSearching = searchText.trim() !== "";
+  const countText = wordIds && t("common.wordCount", { count: wordIds.length });
+  useAnnouncement(isSearching ? countText : undefined);
   if (!wordIds) {
     return errorMessage ? <ErrorText message={errorMessage} isCentered /> : <LoadingState />;
   }
 
-  const emptyReason = searchText.trim() === "" ? "noWords" : "noMatches";
+  const emptyReason = isSearching ? "noMatches" : "noWords";
   const header = (
     <View style={styles.header}>
       {wordIds.length > 0 && (
-        <Text aria-live="polite" variant="sectionHeader" color="foregroundMuted">
-          {t("common.wordCount", { count: wordIds.length })}
+        <Text variant="sectionHeader" color="foregroundMuted">
+          {countText}
         </Text>
       )}
       {!isJlptLevel(filter) && filter !== "beginner" && <MissingLevelsNote />}

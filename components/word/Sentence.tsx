@@ -1,7 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { joinSegmentText, type Phrase, type Segment } from "../../domain/sentence";
+import {
+  joinSegmentText,
+  listTargetSegments,
+  type Phrase,
+  type Segment,
+} from "../../domain/sentence";
 import { JapaneseText } from "../text/JapaneseText";
 
 const MAX_SCALE = 1.5;
@@ -46,6 +51,9 @@ export function Sentence({
       role="group"
       accessibilityLanguage="ja"
       aria-label={joinSegmentText(phrases.flat())}
+      accessibilityHint={
+        underlinesTarget ? joinSegmentText(listTargetSegments(phrases)) : undefined
+      }
       style={styles.run}
     >
       {phrases.map((phrase, phraseIndex) => (

@@ -6,6 +6,7 @@ import { Radius, Spacing } from "../../constants/Layout";
 import { formatMeanings, getSpelling, isJlptLevel, type Word } from "../../domain/content";
 import { Card } from "../card/Card";
 import { Section } from "../card/Section";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { Headword } from "../text/Headword";
 import { Text } from "../text/Text";
 import { AudioButton } from "./AudioButton";
@@ -37,9 +38,9 @@ export function WordCard({ word, caption, autoplay }: WordCardProps): ReactEleme
   return (
     <>
       <Card style={styles.card}>
-        <Text variant="sectionHeader" color="foregroundMuted" isCentered>
+        <FocusedHeading variant="sectionHeader" color="foregroundMuted" isCentered>
           {captionParts.filter(Boolean).join(" · ")}
-        </Text>
+        </FocusedHeading>
         <WordHeading word={word} />
         <AudioButton pronunciation={word} autoplay={autoplay} />
       </Card>

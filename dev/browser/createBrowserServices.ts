@@ -41,6 +41,7 @@ export function createBrowserServices(): Services {
     dialogs: {
       requestConfirmation: async ({ title, message }) => confirm(`${title}\n\n${message}`),
     },
+    screenReader: { announceMessage: () => {}, focusElement: () => {} },
     TabNavigator,
     DateTimePicker,
   };
