@@ -1,17 +1,28 @@
 import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { CodeForm } from "../components/onboarding/CodeForm";
 import { EmailForm } from "../components/onboarding/EmailForm";
+import { StackScreen } from "../components/screen/StackScreen";
 
+/** Both forms share one frame, because a new frame does not avoid a keyboard that is already open. */
 export default function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
   const [{ email, isCodeSent }, setState] = useState({ email: "", isCodeSent: false });
-  if (isCodeSent) {
-    return <CodeForm email={email} onChangeEmail={() => setState({ email, isCodeSent: false })} />;
-  }
+  const showEmailForm = (): void => setState({ email, isCodeSent: false });
   return (
-    <EmailForm
-      initialEmail={email}
-      onCodeSent={(recipient) => setState({ email: recipient, isCodeSent: true })}
-    />
+    <StackScreen
+      title={t(isCodeSent ? "onboarding.code.title" : "onboarding.email.title")}
+      onBack={isCodeSent ? showEmailForm : undefined}
+    >
+      {isCodeSent ? (
+        <CodeForm email={email} onChangeEmail={showEmailForm} />
+      ) : (
+        <EmailForm
+          initialEmail={email}
+          onCodeSent={(recipient) => setState({ email: recipient, isCodeSent: true })}
+        />
+      )}
+    </StackScreen>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import DateTimePickerModal from "react-native-modal-datetime-picker";
 
 export type DateTimePickerProps = {
@@ -24,6 +25,12 @@ export function DateTimePicker({
       {...pickerProps}
       confirmTextIOS={confirmLabel}
       cancelTextIOS={cancelLabel}
+      pickerStyleIOS={styles.picker}
+      positiveButton={{ label: confirmLabel }}
+      negativeButton={{ label: cancelLabel }}
     />
   );
 }
+
+// The native wheel has a fixed width, narrower than its sheet.
+const styles = StyleSheet.create({ picker: { alignItems: "center" } });

@@ -40,7 +40,8 @@ export function ForestRow({
   rowIndex: number;
   scene: ForestScene;
 }): ReactElement {
-  const { width } = useWindowDimensions();
+  // react-native-svg truncates a fractional width, which would leave a gap at the screen edge.
+  const width = Math.ceil(useWindowDimensions().width);
   const treeWidth = Math.min(MAX_TREE_WIDTH, Math.floor((0.9 * width) / SLOTS_PER_ROW));
 
   function renderSlot(slotIndex: number): ReactNode {

@@ -19,7 +19,6 @@ import { FormField } from "../form/FormField";
 import { typedTextSchema } from "../form/typedText";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
-import { StackScreen } from "../screen/StackScreen";
 import { Text } from "../text/Text";
 
 const formSchema = object({
@@ -56,7 +55,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   }
 
   return (
-    <StackScreen title={t("onboarding.code.title")} onBack={onChangeEmail}>
+    <>
       <ScrollContent>
         <Text color="foregroundMuted">{t("onboarding.code.message", { email })}</Text>
         <FormField
@@ -90,7 +89,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
           onPress={() => void submitForm()}
         />
       </ScreenFooter>
-    </StackScreen>
+    </>
   );
 }
 

@@ -12,7 +12,6 @@ import { FormField } from "../form/FormField";
 import { typedTextSchema } from "../form/typedText";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
-import { StackScreen } from "../screen/StackScreen";
 import { Text } from "../text/Text";
 
 const MAX_EMAIL_LENGTH = 254;
@@ -37,7 +36,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
   );
 
   return (
-    <StackScreen title={t("onboarding.email.title")}>
+    <>
       <ScrollContent>
         <Text color="foregroundMuted">{t("onboarding.email.message")}</Text>
         <FormField
@@ -60,6 +59,6 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
           onPress={() => void submitForm()}
         />
       </ScreenFooter>
-    </StackScreen>
+    </>
   );
 }

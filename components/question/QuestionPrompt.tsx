@@ -10,6 +10,9 @@ import { Text } from "../text/Text";
 import { AudioButton } from "../word/AudioButton";
 import { Sentence } from "../word/Sentence";
 
+/** Fits between the header and the answer card while the keyboard is open. */
+const TYPED_PROMPT_SIZE = 40;
+
 export function Instruction({ text }: { text: string }): ReactElement {
   return (
     <FocusedHeading variant="sectionHeader" color="foregroundMuted" isCentered>
@@ -19,13 +22,21 @@ export function Instruction({ text }: { text: string }): ReactElement {
 }
 
 /** The prompt of a question without audio, or the text form of one with audio. */
-export function TextPrompt({ question: { type, prompt } }: { question: Question }): ReactElement {
+export function TextPrompt({
+  question: { type, prompt, acceptedForms },
+}: {
+  question: Question;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       <Instruction text={t(`study.prompts.${type === "listening" ? "meaning" : type}`)} />
       {prompt.isJapanese ? (
-        <Headword testID="question-prompt" text={prompt.text} />
+        <Headword
+          testID="question-prompt"
+          text={prompt.text}
+          maxSize={acceptedForms ? TYPED_PROMPT_SIZE : undefined}
+        />
       ) : (
         <Text
           testID="question-prompt"

@@ -28,6 +28,8 @@ export function ScreenFrame({
     // Android draws edge to edge, so it needs the padding as iOS does.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom safe area, so the content needs no padding for it.
+      keyboardVerticalOffset={Spacing.small - paddingBottom}
       style={[styles.fill, { backgroundColor: colors.canvas }]}
     >
       <View style={[styles.fill, { paddingTop: insets.top + Spacing.small, paddingBottom }]}>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { MIN_TOUCH_SIZE, Spacing, TAB_BAR_HEIGHT } from "../../constants/Layout";
@@ -11,7 +11,8 @@ type TabScreenProps = { title: ReactNode; accessory?: ReactNode; children: React
 
 /** Returns the bottom padding that keeps the end of a tab's content above the tab bar. */
 export function useTabBarInset(): number {
-  return useSafeAreaInsets().bottom + TAB_BAR_HEIGHT;
+  // On iOS the safe area of a native tab already excludes the bar.
+  return useSafeAreaInsets().bottom + (Platform.OS === "ios" ? 0 : TAB_BAR_HEIGHT);
 }
 
 export function TabScreen({ title, accessory, children }: TabScreenProps): ReactElement {

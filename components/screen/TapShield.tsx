@@ -15,7 +15,12 @@ export function TapShield({ stateKey, children }: TapShieldProps): ReactElement 
     const timer = setTimeout(() => setSettledKey(stateKey), SHIELD_DURATION_MS);
     return () => clearTimeout(timer);
   }, [stateKey]);
-  return <View style={[styles.fill, settledKey !== stateKey && styles.shielded]}>{children}</View>;
+  // Otherwise the view is flattened whenever the shield ends, which re-attaches its native children.
+  return (
+    <View collapsable={false} style={[styles.fill, settledKey !== stateKey && styles.shielded]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 }, shielded: { pointerEvents: "none" } });
