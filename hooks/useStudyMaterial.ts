@@ -30,6 +30,7 @@ export function useStudyMaterial(
         ...material,
         items: material.items.filter(isAllowed),
         words: material.words.filter(isAllowed),
+        pool: material.pool.filter(isAllowed),
         groups: selectRoundGroups(outline?.groups ?? [], material.words),
       };
     },

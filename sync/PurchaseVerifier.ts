@@ -34,7 +34,7 @@ function classifyError(error: unknown): VerificationResult {
 }
 
 /**
- * Takes the store's transactions to the server, and finishes each one only after VIP is granted.
+ * Takes the store's transactions to the server, and finishes each one only after it is verified.
  * The store keeps unfinished transactions across launches, so the app stores none.
  */
 export class PurchaseVerifier {
@@ -102,10 +102,8 @@ export class PurchaseVerifier {
       api.POST("/billing/verify", { body: { store: billing.store, receipt } })
     );
     store.serverState.set({ ...store.serverState.getSnapshot(), vipExpiresAt });
-    if (!isVip) {
-      return "inactive";
-    }
+    // Also when it has expired: StoreKit can answer a new purchase with an unfinished transaction.
     await billing.finishTransaction(id).catch(onError);
-    return "granted";
+    return isVip ? "granted" : "inactive";
   }
 }

@@ -1,5 +1,6 @@
 import type { ApiClient } from "../api/client";
 import { ConnectionError } from "../api/errors";
+import { chunkItems } from "../domain/chunk";
 import type { ThemedForestId } from "../domain/content";
 import { listKanji } from "../domain/japaneseText";
 import { listGroupWordIds } from "../domain/themed/groups";
@@ -17,7 +18,7 @@ import { readForestOutline } from "../storage/content/packs";
 import { readWords } from "../storage/content/words";
 import type { ContentUpdater } from "./ContentUpdater";
 import { storeRecording } from "./storeRecording";
-import { cacheStrokes } from "./strokes";
+import { cacheStrokes, MAX_CHARACTERS_PER_REQUEST } from "./strokes";
 
 const RECORDINGS_PER_BATCH = 6;
 /** A download leaves this much storage free, so that answers can still be saved. */
@@ -52,6 +53,17 @@ async function cachePacks(
   return contentKey;
 }
 
+async function storeRecordings(
+  context: ForestDownloadContext,
+  audioUrls: string[],
+  signal: AbortSignal
+): Promise<void> {
+  const requests = audioUrls.map((audioUrl) => storeRecording(context, audioUrl, signal));
+  // No request may write a file after this function has rejected.
+  await Promise.allSettled(requests);
+  await Promise.all(requests);
+}
+
 /** Deletes the forest's recordings, except `retainedUrls` and those that are needed elsewhere. */
 export async function releaseRecordings(
   { database, audioFiles, listPrefetchedUrls }: ForestDownloadContext,
@@ -79,20 +91,23 @@ export async function downloadForest(
   const words = await readWords(database, listGroupWordIds(groups));
   const text = [...groups.map(({ label }) => label), ...words.map(({ kanji }) => kanji)].join("");
   const audioUrls = [...new Set(words.flatMap(({ audioUrl }) => audioUrl ?? []))];
+  const steps = [
+    ...chunkItems([...new Set(listKanji(text))], MAX_CHARACTERS_PER_REQUEST).map(
+      (characters) => () => cacheStrokes(api, database, characters)
+    ),
+    ...chunkItems(audioUrls, RECORDINGS_PER_BATCH).map(
+      (batchUrls) => () => storeRecordings(context, batchUrls, signal)
+    ),
+  ];
 
   await addRecordingReferences(database, forestId, audioUrls);
-  await cacheStrokes(api, database, listKanji(text));
-  for (let offset = 0; offset < audioUrls.length; offset += RECORDINGS_PER_BATCH) {
+  for (const [index, runStep] of steps.entries()) {
     if (!(await hasAvailableStorage(audioFiles)) || signal.aborted) {
       return false;
     }
-    onProgress(offset / audioUrls.length);
-    const requests = audioUrls
-      .slice(offset, offset + RECORDINGS_PER_BATCH)
-      .map((audioUrl) => storeRecording(context, audioUrl, signal));
-    // No request may write a file after this function has rejected.
-    await Promise.allSettled(requests);
-    await Promise.all(requests);
+    // The text counts as one finished step.
+    onProgress((index + 1) / (steps.length + 1));
+    await runStep();
   }
   await releaseRecordings(context, forestId, audioUrls);
   await saveDownload(database, { forestId, contentKey });

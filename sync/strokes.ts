@@ -2,7 +2,7 @@ import { readBody, type ApiClient } from "../api/client";
 import type { SqlDatabase } from "../services/sqlDatabase";
 import { listCharactersWithoutStrokes, saveStrokes } from "../storage/content/kanji";
 
-const MAX_CHARACTERS_PER_REQUEST = 200;
+export const MAX_CHARACTERS_PER_REQUEST = 200;
 
 /** Downloads the strokes that the cache lacks. A failure keeps the batches that have arrived. */
 export async function cacheStrokes(

@@ -1,7 +1,19 @@
 import { screen, within } from "@testing-library/react-native";
 
 import type { ForestId } from "../../domain/content";
-import { navigateTo, pressElement } from "./app";
+import { MINUTE_MS } from "../../domain/duration";
+import { createLearnerContext, launchApp, navigateTo, pressElement } from "./app";
+import { NOW } from "./fixtures";
+import type { LearnerSeed } from "./seedLearner";
+
+export const MEMBERSHIP_DURATION_MS = MINUTE_MS;
+
+export async function launchMember(seed?: LearnerSeed) {
+  const context = await createLearnerContext(seed);
+  context.account.vipExpiresAt = NOW + MEMBERSHIP_DURATION_MS;
+  await launchApp(context.device);
+  return context;
+}
 
 export function queryForestCard(forestId: ForestId) {
   return within(screen.getByTestId(`forest-card-${forestId}`));

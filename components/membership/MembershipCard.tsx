@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Spacing } from "../../constants/Layout";
+import { Radius, Spacing } from "../../constants/Layout";
+import { useColors } from "../../hooks/useColors";
 import { useIsVip } from "../../hooks/useLearnerData";
 import { CompanionArt } from "../art/CompanionArt";
 import { Icon, type IconName } from "../icon/Icon";
@@ -19,6 +20,7 @@ const BENEFITS = [
 /** The learner's status and the benefits of VIP. */
 export function MembershipCard(): ReactElement {
   const { t } = useTranslation();
+  const colors = useColors();
   const isVip = useIsVip();
   const status = useMembershipStatus();
   return (
@@ -38,10 +40,15 @@ export function MembershipCard(): ReactElement {
         </View>
         {BENEFITS.map(({ name, icon }) => (
           <View key={name} style={styles.benefit}>
-            <Icon name={icon} color="primary" />
-            <Text variant="subhead" style={styles.benefitText}>
-              {t(`vip.benefits.${name}`)}
-            </Text>
+            <View style={[styles.benefitIcon, { backgroundColor: colors.primaryContainer }]}>
+              <Icon name={icon} size={20} color="primary" />
+            </View>
+            <View style={styles.benefitText}>
+              <Text variant="headline">{t(`vip.benefits.${name}.title`)}</Text>
+              <Text variant="footnote" color="foregroundMuted">
+                {t(`vip.benefits.${name}.detail`)}
+              </Text>
+            </View>
           </View>
         ))}
       </View>
@@ -55,6 +62,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.screen,
     paddingVertical: Spacing.large,
   },
-  benefit: { flexDirection: "row", gap: Spacing.medium },
+  benefit: { flexDirection: "row", alignItems: "flex-start", gap: Spacing.medium },
+  benefitIcon: { marginTop: Spacing.tiny, padding: Spacing.small, borderRadius: Radius.field },
   benefitText: { flex: 1 },
 });

@@ -1,6 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useServices } from "../../contexts/ServicesContext";
 import { usePurchase } from "../../hooks/usePurchase";
@@ -40,7 +41,22 @@ export function MembershipOffer(): ReactElement {
             />
           </Card>
         )}
-        <RenewalTerms />
+        <View>
+          <View style={styles.storeActions}>
+            <Button
+              variant="plain"
+              label={t("vip.restore")}
+              isBusy={activeRequestType === "restore"}
+              onPress={() => sendRequest({ type: "restore" })}
+            />
+            <Button
+              variant="plain"
+              label={t("vip.manage")}
+              onPress={() => void billing.openSubscriptionSettings()}
+            />
+          </View>
+          <RenewalTerms />
+        </View>
       </ScrollContent>
       <ScreenFooter>
         <PurchaseNotice outcome={outcome} />
@@ -59,13 +75,11 @@ export function MembershipOffer(): ReactElement {
             />
           )
         )}
-        <Button
-          variant="plain"
-          label={t("vip.restore")}
-          isBusy={activeRequestType === "restore"}
-          onPress={() => sendRequest({ type: "restore" })}
-        />
       </ScreenFooter>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  storeActions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center" },
+});

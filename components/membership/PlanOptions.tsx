@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Radius, Spacing } from "../../constants/Layout";
+import { calculateYearlySavingPercent } from "../../domain/planSaving";
 import { useColors } from "../../hooks/useColors";
 import type { BillingPlan } from "../../services/billing";
 import { Touchable } from "../button/Touchable";
@@ -18,6 +19,7 @@ type PlanOptionsProps = {
 export function PlanOptions({ plans, selectedId, onSelect }: PlanOptionsProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const savingPercent = calculateYearlySavingPercent(plans);
   const selectedStyle = { backgroundColor: colors.primaryContainer, borderColor: colors.primary };
   const unselectedStyle = { backgroundColor: colors.surface, borderColor: colors.surface };
   return (
@@ -30,14 +32,23 @@ export function PlanOptions({ plans, selectedId, onSelect }: PlanOptionsProps): 
           onPress={() => onSelect(id)}
           style={[styles.option, id === selectedId ? selectedStyle : unselectedStyle]}
         >
-          <View style={styles.name}>
+          <View style={styles.row}>
             <Text variant="subhead">{t(`vip.plans.${period}.name`)}</Text>
             {id === selectedId && <Icon name="check" size={20} color="primary" />}
           </View>
           <Text variant="screenTitle">{displayPrice}</Text>
-          <Text variant="footnote" color="foregroundMuted">
-            {t(`vip.plans.${period}.period`)}
-          </Text>
+          <View style={styles.row}>
+            <Text variant="footnote" color="foregroundMuted">
+              {t(`vip.plans.${period}.period`)}
+            </Text>
+            {period === "yearly" && savingPercent > 0 && (
+              <View style={[styles.saving, { backgroundColor: colors.accent }]}>
+                <Text variant="footnote" color="onPrimary">
+                  {t("vip.plans.saving", { percent: savingPercent })}
+                </Text>
+              </View>
+            )}
+          </View>
         </Touchable>
       ))}
     </View>
@@ -55,5 +66,12 @@ const styles = StyleSheet.create({
     borderRadius: Radius.card,
     borderWidth: 2,
   },
-  name: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: Spacing.tiny,
+  },
+  saving: { paddingHorizontal: Spacing.small, borderRadius: Radius.pill },
 });

@@ -7,8 +7,8 @@ const STORAGE_KEY = "fakeStore:transactions";
 export const PENDING_DURATION_MS = 15 * SECOND_MS;
 
 const PLANS: BillingPlan[] = [
-  { id: "mebae.vip.yearly", period: "yearly", displayPrice: "$29.99" },
-  { id: "mebae.vip.monthly", period: "monthly", displayPrice: "$4.99" },
+  { id: "mebae.vip.yearly", period: "yearly", price: 29.99, displayPrice: "$29.99" },
+  { id: "mebae.vip.monthly", period: "monthly", price: 4.99, displayPrice: "$4.99" },
 ];
 
 export const FAKE_OUTCOMES = [

@@ -23,6 +23,9 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
   await openForestCard(page, "idioms");
   await capture("vip-03-membership");
 
+  await getButton(page, t("vip.restore")).scrollIntoViewIfNeeded();
+  await capture("vip-03-plans");
+
   await page.route("**/billing/verify", (route) => route.abort());
   await buyPlan("Succeed");
   await capture("vip-04-unverified");
@@ -34,13 +37,16 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
 
   await pressCardButton(page, "loanwords", t("vip.download.start"));
   await page.getByText(t("vip.download.statuses.complete")).waitFor();
-  await page.route("**/forests/advanced?*", (route) => route.abort());
-  await pressCardButton(page, "advanced", t("vip.download.start"));
-  await getButton(page, t("vip.download.resume")).waitFor();
-  await pressCardButton(page, "homophones", t("vip.download.start"));
+  // The request stays unanswered, so the download stalls until the timeout interrupts it.
+  await page.route("**/kanji/strokes?*", () => {});
+  await Promise.all([
+    page.waitForRequest("**/kanji/strokes?*"),
+    pressCardButton(page, "homophones", t("vip.download.start")),
+  ]);
   await captureCard("loanwords", "vip-06-downloads");
-  await captureCard("advanced", "vip-07-interrupted");
-  await page.unroute("**/forests/advanced?*");
+  await getButton(page, t("vip.download.resume")).waitFor();
+  await captureCard("homophones", "vip-07-interrupted");
+  await page.unroute("**/kanji/strokes?*");
 
   await openForestCard(page, "kanji");
   await getButton(page, t("forest.today.start")).waitFor();

@@ -7,12 +7,12 @@ jest.mock("expo", () => ({ requireNativeModule: () => mockModule }));
 
 test("plans have the store's prices, with the yearly plan first", async () => {
   mockModule.getProducts.mockResolvedValue([
-    { id: "mebae.vip.monthly", displayPrice: "฿149" },
-    { id: "mebae.vip.yearly", displayPrice: "฿990" },
+    { id: "mebae.vip.monthly", price: 149, displayPrice: "฿149" },
+    { id: "mebae.vip.yearly", price: 990, displayPrice: "฿990" },
   ]);
   expect(await billing.getPlans()).toEqual([
-    { id: "mebae.vip.yearly", period: "yearly", displayPrice: "฿990" },
-    { id: "mebae.vip.monthly", period: "monthly", displayPrice: "฿149" },
+    { id: "mebae.vip.yearly", period: "yearly", price: 990, displayPrice: "฿990" },
+    { id: "mebae.vip.monthly", period: "monthly", price: 149, displayPrice: "฿149" },
   ]);
 });
 

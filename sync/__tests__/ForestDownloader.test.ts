@@ -113,7 +113,8 @@ test("a stalled recording shows the progress so far, and interrupts the download
   interceptRecording(12, stallUntilAborted);
   void downloadIdioms();
   await flushBackgroundWork();
-  expect(getState()).toEqual({ status: "downloading", ratio: 0.5 });
+  // The text, the strokes and two of the four batches of recordings have arrived.
+  expect(getState()).toEqual({ status: "downloading", ratio: 4 / 6 });
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
   expect(getState()).toEqual({ status: "interrupted" });
 });
@@ -128,6 +129,16 @@ test("an interrupted download resumes after a restart and repeats only the faile
   expect(getState()).toEqual({ status: "complete" });
   expect(audioFiles.downloadRecording).toHaveBeenCalledTimes(25);
 });
+
+test.each(["GET /forests/idioms", "GET /kanji/strokes"])(
+  "a connection reset during %s leaves the download interrupted",
+  async (route) => {
+    const { server, downloadIdioms, getState } = await launchMember();
+    server.routes[route] = failRequest;
+    await downloadIdioms();
+    expect(getState()).toEqual({ status: "interrupted" });
+  }
+);
 
 test("a download that starts offline completes when the connection returns", async () => {
   const { device, downloadIdioms, getState } = await launchMember();

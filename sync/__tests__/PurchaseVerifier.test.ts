@@ -79,12 +79,12 @@ test("buying again after a failed verification uses the first payment", async ()
   expect(purchaseSpy).not.toHaveBeenCalled();
 });
 
-test("a refunded receipt grants nothing and is not finished", async () => {
+test("a refunded receipt grants nothing and is finished", async () => {
   const { server, billing, buyPlan, isVip } = await launchBuyer();
   answerNextVerification(server, { isVip: false, vipExpiresAt: NOW });
   expect(await buyPlan()).toBe("inactive");
   expect(isVip()).toBe(false);
-  expect(await billing.entitlement()).toMatchObject([{ isFinished: false }]);
+  expect(await billing.entitlement()).toMatchObject([{ isFinished: true }]);
 });
 
 test("restoring presents a finished purchase to the server again", async () => {

@@ -98,7 +98,7 @@ export const forestSchema = z
     vipOnly: z.boolean(),
     version: z.int(),
     wordCount: z.int(),
-    sizeBytes: z.int().describe("Uncompressed text and recordings of everything that it lists"),
+    sizeBytes: z.int().describe("Uncompressed text, strokes and recordings of all that it lists"),
   })
   .meta({ id: "Forest" });
 export type Forest = z.infer<typeof forestSchema>;

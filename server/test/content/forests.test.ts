@@ -19,12 +19,13 @@ describe.each(["kanji", "idioms", "loanwords", "homophones", "advanced"])("the %
   });
 });
 
-test("a non-VIP sees each forest's word count and the size of its text and recordings", async () => {
+test("a non-VIP sees each forest's word count and the size of its text, strokes and recordings", async () => {
   await importRows([createWordRow(1, "蛇足/だそく", IDIOM)]);
   await runCommand(["import-audio", createAudioDirectory("蛇足【だそく】")]);
   const { words } = await getBody("/forests/idioms?locale=th");
-  const sizeBytes =
-    Buffer.byteLength(JSON.stringify(words[0])) + createMp3("蛇足【だそく】").length;
+  const { strokes } = await getBody(`/kanji/strokes?characters=${encodeURIComponent("蛇足")}`);
+  const texts = [words[0], strokes[0].paths, strokes[1].paths].map((part) => JSON.stringify(part));
+  const sizeBytes = Buffer.byteLength(texts.join("")) + createMp3("蛇足【だそく】").length;
 
   const { body } = await learner.client.get("/forests?locale=th");
   expect(body.forests).toHaveLength(7);

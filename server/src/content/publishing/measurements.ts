@@ -5,9 +5,11 @@ import { chunk, sumBy, uniqBy } from "es-toolkit";
 
 import type { Transaction } from "../../database/database.ts";
 import { type Localizer, readWords } from "../api/payloads.ts";
+import type { Headword } from "../headwords.ts";
+import { listKanji } from "../japanese.ts";
 import { type Localized, mapLocales } from "../locales.ts";
 import type { ProgressListener } from "../progress.ts";
-import { type RecordingRow, words } from "../tables.ts";
+import { type KanjiRow, type RecordingRow, words } from "../tables.ts";
 import { BATCH_SIZE } from "../upsert.ts";
 
 /** The digest and the size of the payload of a word or a kana item. */
@@ -43,13 +45,25 @@ export async function measureWords(
   return measurementsById;
 }
 
-/** Sums the text and the recordings of `items`. A file that several items share counts once. */
+/** Sums the stroke paths of the kanji in `headwords`. Each kanji counts once. */
+export function sumStrokeBytes(headwords: Headword[], kanji: KanjiRow[]): number {
+  const characters = new Set(headwords.flatMap((word) => listKanji(word.kanji ?? "")));
+  return sumBy(
+    kanji.filter(({ character }) => characters.has(character)),
+    ({ strokePaths }) => Buffer.byteLength(JSON.stringify(strokePaths))
+  );
+}
+
+/** Adds the text and the recordings of `items` to `strokeBytes`. A shared file counts once. */
 export function sumSizeBytes(
   items: Measurement[],
-  recordingsByItemId: Map<string, RecordingRow>
+  recordingsByItemId: Map<string, RecordingRow>,
+  strokeBytes: number
 ): Localized<number> {
   const recordings = items.flatMap((item) => recordingsByItemId.get(item.id) ?? []);
   const files = uniqBy(recordings, (recording) => recording.fileName);
   const audioBytes = sumBy(files, (file) => file.sizeBytes);
-  return mapLocales((locale) => audioBytes + sumBy(items, (item) => item.textBytes[locale]));
+  return mapLocales(
+    (locale) => strokeBytes + audioBytes + sumBy(items, (item) => item.textBytes[locale])
+  );
 }

@@ -26,7 +26,13 @@ import type { PackId } from "../versions.ts";
 import { buildForestGroups } from "./forestGroups.ts";
 import { findHomographs } from "./homographs.ts";
 import { loadKanjiDetails } from "./kanjiDetails.ts";
-import { measureItem, type Measurement, measureWords, sumSizeBytes } from "./measurements.ts";
+import {
+  measureItem,
+  type Measurement,
+  measureWords,
+  sumSizeBytes,
+  sumStrokeBytes,
+} from "./measurements.ts";
 
 interface Pack {
   id: PackId;
@@ -84,7 +90,8 @@ function buildForest(id: ForestId, bank: Bank): { row: ForestRow; pack: Pack } {
       wordCount: listedWords.length,
       sizeBytes: sumSizeBytes(
         [...getMeasurements(bank, listedWords), ...kanaMeasurements],
-        bank.recordingsByItemId
+        bank.recordingsByItemId,
+        sumStrokeBytes(listedWords, bank.kanji)
       ),
     },
     pack: {
