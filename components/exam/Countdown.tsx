@@ -1,11 +1,12 @@
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
 import { formatMinutesAndSeconds, MINUTE_MS } from "../../domain/duration";
 import { getRemainingMs } from "../../domain/exam/attempt";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { Icon } from "../icon/Icon";
@@ -19,11 +20,7 @@ export function Countdown(): ReactElement {
   const isLastMinute = remainingMs <= MINUTE_MS;
   const color = isLastMinute ? "error" : "foreground";
 
-  useEffect(() => {
-    if (isLastMinute) {
-      AccessibilityInfo.announceForAccessibility(t("exam.run.lastMinute"));
-    }
-  }, [isLastMinute, t]);
+  useAnnouncement(isLastMinute ? t("exam.run.lastMinute") : undefined);
 
   return (
     <View

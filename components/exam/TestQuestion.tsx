@@ -7,6 +7,7 @@ import { Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
 import type { JlptLevel } from "../../domain/content";
 import type { AttemptItem } from "../../domain/exam/attempt";
+import { joinSegmentText, parseSentence } from "../../domain/sentence";
 import { saveResponse } from "../../storage/learner/mockTests";
 import { Card } from "../card/Card";
 import { AnswerOption } from "../question/AnswerOption";
@@ -47,6 +48,7 @@ export function TestQuestion({ item, level }: TestQuestionProps): ReactElement {
         {options.map((option, optionIndex) => (
           <AnswerOption
             key={option}
+            japaneseLabel={`${optionIndex + 1} ${joinSegmentText(parseSentence(option).flat())}`}
             state={optionIndex === chosenIndex ? "selected" : "idle"}
             isChecked={optionIndex === chosenIndex}
             leading={

@@ -7,6 +7,7 @@ import { useColors } from "../../hooks/useColors";
 import { useIsVip } from "../../hooks/useLearnerData";
 import { CompanionArt } from "../art/CompanionArt";
 import { Icon, type IconName } from "../icon/Icon";
+import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { BannerCard, ForestBanner } from "../themed/ForestBanner";
 import { useMembershipStatus } from "./useMembershipStatus";
@@ -30,10 +31,10 @@ export function MembershipCard(): ReactElement {
         figure={<CompanionArt companionId="fox" mood="happy" width={60} />}
       />
       <View style={styles.content}>
-        <View aria-live="polite">
-          <Text role="heading" variant="screenTitle">
+        <View>
+          <FocusedHeading variant="screenTitle">
             {t(isVip ? "vip.welcome" : "vip.name")}
-          </Text>
+          </FocusedHeading>
           <Text variant="subhead" color={isVip ? "primary" : "foregroundMuted"}>
             {status}
           </Text>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
 import type { PurchaseFlow } from "../../hooks/usePurchase";
 import { Card } from "../card/Card";
@@ -13,13 +14,14 @@ import { Text } from "../text/Text";
 export function PurchaseNotice({ outcome }: Pick<PurchaseFlow, "outcome">): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
+  useAnnouncement(outcome === "pending" ? t("vip.outcomes.pending") : undefined);
   if (outcome === undefined || outcome === "granted" || outcome === "cancelled") {
     return null;
   }
   const message = t(`vip.outcomes.${outcome}`);
   return outcome === "pending" ? (
     <Card style={[styles.notice, { backgroundColor: colors.tile }]}>
-      <Text role="status" aria-live="polite" variant="subhead" isCentered>
+      <Text role="status" variant="subhead" isCentered>
         {message}
       </Text>
     </Card>

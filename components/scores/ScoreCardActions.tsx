@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import { useServices } from "../../contexts/ServicesContext";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
@@ -27,11 +28,12 @@ export function ScoreCardActions({ cardRef }: { cardRef: RefObject<View | null> 
   });
   const errorMessage = useErrorMessage(imageExport.error);
   const pendingDestination = imageExport.isPending ? imageExport.variables : null;
+  useAnnouncement(imageExport.data === "saved" ? t("exam.card.saved") : undefined);
   return (
     <ScreenFooter>
       <ErrorText isCentered message={errorMessage} />
       {imageExport.data === "saved" && (
-        <Text role="status" aria-live="polite" variant="subhead" color="primary" isCentered>
+        <Text role="status" variant="subhead" color="primary" isCentered>
           {t("exam.card.saved")}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -7,6 +7,7 @@ import { useLearner } from "../../contexts/LearnerContext";
 import { useServices } from "../../contexts/ServicesContext";
 import type { ThemedForestId } from "../../domain/content";
 import { toPercent } from "../../domain/math";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
 import { useSnapshot } from "../../hooks/useSnapshot";
 import { Button } from "../button/Button";
@@ -38,6 +39,14 @@ export function DownloadControl({
   const statusText = t(`vip.download.statuses.${isStored && isLocked ? "locked" : status}`, {
     percent: toPercent(ratio),
   });
+
+  const [wasRequested, setWasRequested] = useState(false);
+  useAnnouncement(wasRequested && (isStored || hasFailed) ? statusText : undefined);
+
+  function requestDownload(): void {
+    setWasRequested(true);
+    onDownload();
+  }
 
   function removeDownload(): void {
     // The home tab would download the text of its forest again.
@@ -88,7 +97,7 @@ export function DownloadControl({
             variant="plain"
             icon={<Icon name="download" size={18} color="primary" />}
             label={t(hasFailed ? "vip.download.resume" : "vip.download.start")}
-            onPress={onDownload}
+            onPress={requestDownload}
           />
         )}
       </View>
