@@ -7,6 +7,35 @@ const { version } = require("./package.json");
 
 const LOCALES = ["en", "zh-Hant", "zh-Hans", "ko", "th", "vi", "id"];
 
+/** Libraries declare these for features that Mebae does not use. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.ACCESS_WIFI_STATE",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  // Launcher badges, from the ShortcutBadger dependency of expo-notifications.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 /** Reminders are local, but expo-notifications always adds the push entitlement. */
 function withoutPushEntitlement(config) {
   return withEntitlementsPlist(config, (entitlementsConfig) => {
@@ -21,6 +50,7 @@ function withoutPushEntitlement(config) {
  */
 function createConfig(root) {
   const applicationId = process.env.APPLICATION_ID ?? "app.mebae";
+  const buildNumber = process.env.BUILD_NUMBER ?? "1";
   const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
   const images = `${root}/assets/images`;
 
@@ -89,6 +119,7 @@ function createConfig(root) {
     ),
     ios: {
       bundleIdentifier: applicationId,
+      buildNumber,
       usesAppleSignIn: true,
       infoPlist: {
         ITSAppUsesNonExemptEncryption: false,
@@ -98,16 +129,13 @@ function createConfig(root) {
     },
     android: {
       package: applicationId,
+      versionCode: Number(buildNumber),
       adaptiveIcon: {
         foregroundImage: `${images}/adaptive-foreground.png`,
         monochromeImage: `${images}/adaptive-monochrome.png`,
         backgroundColor: "#EBE8DA",
       },
-      blockedPermissions: [
-        "android.permission.READ_EXTERNAL_STORAGE",
-        "android.permission.READ_MEDIA_VISUAL_USER_SELECTED",
-        "android.permission.SYSTEM_ALERT_WINDOW",
-      ],
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     },
     plugins,
     experiments: { reactCompiler: true },
