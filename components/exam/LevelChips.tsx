@@ -15,6 +15,7 @@ export function LevelChips({ levels, selectedLevel, onSelect }: LevelChipsProps)
   return (
     <ChipGroup
       label={t("exam.level")}
+      fillsRow
       chips={levels.map((level) => ({
         label: level,
         isSelected: level === selectedLevel,

@@ -10,8 +10,15 @@ import { Text } from "../text/Text";
 
 export type Chip = { label: string; icon?: IconName; isSelected: boolean; onPress: () => void };
 
+type ChipGroupProps = {
+  label: string;
+  chips: Chip[];
+  /** The chips share one row equally. For short labels only. */
+  fillsRow?: boolean;
+};
+
 /** A single choice among wrapping pills. `label` names the choice for screen readers. */
-export function ChipGroup({ label, chips }: { label: string; chips: Chip[] }): ReactElement {
+export function ChipGroup({ label, chips, fillsRow = false }: ChipGroupProps): ReactElement {
   const colors = useColors();
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -26,6 +33,7 @@ export function ChipGroup({ label, chips }: { label: string; chips: Chip[] }): R
           }}
           style={[
             styles.chip,
+            fillsRow && styles.equalChip,
             { backgroundColor: chip.isSelected ? colors.primary : colors.surface },
           ]}
         >
@@ -55,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: Spacing.large,
     borderRadius: Radius.pill,
   },
+  equalChip: { flexGrow: 1, flexBasis: 0, justifyContent: "center", paddingHorizontal: 0 },
   label: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SECOND_MS } from "../../domain/duration";
 import { hasReachedGoal } from "../../domain/exam/scoring";
 import type { MockTest } from "../../domain/learner";
 import { toLocalDate } from "../../domain/localDate";
@@ -14,17 +13,17 @@ import { ListRow } from "../list-group/ListRow";
 /** Lists `mockTests` in reverse order. A score at or above the goal opens its score card. */
 export function ScoreList({ mockTests }: { mockTests: MockTest[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatDuration } = useFormatters();
+  const { formatDate } = useFormatters();
   const plan = usePlan();
 
   function renderRow(mockTest: MockTest): ReactElement {
-    const { id, score, max, durationSec, at } = mockTest;
+    const { id, score, max, at } = mockTest;
     const cardLink = { value: t("exam.card.title"), onPress: () => openScoreCard(id) };
     return (
       <ListRow
         key={id}
         label={`${score} / ${max}`}
-        detail={`${formatDate(toLocalDate(at))} · ${formatDuration(durationSec * SECOND_MS)}`}
+        detail={formatDate(toLocalDate(at))}
         {...(hasReachedGoal(mockTest, plan) && cardLink)}
       />
     );

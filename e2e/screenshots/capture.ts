@@ -45,8 +45,9 @@ function enlargeText() {
   for (const element of document.querySelectorAll<HTMLElement>("[dir=auto]")) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber"))!;
     let scale = 2;
-    let fiber = Reflect.get(element, fiberKey);
-    for (let depth = 0; depth < 4 && fiber; depth += 1, fiber = fiber.return) {
+    // The limits are props of the components between the element and its parent element.
+    let fiber = Reflect.get(element, fiberKey).return;
+    for (; fiber && typeof fiber.type !== "string"; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps ?? {};
       scale = Math.min(scale, allowFontScaling === false ? 1 : (maxFontSizeMultiplier ?? scale));
     }

@@ -51,3 +51,13 @@ defineScreenshots("mock test", async ({ page, t, capture, getImagePath }) => {
   await page.getByText(t("exam.card.denied")).waitFor();
   await capture("exam-8-score-card");
 });
+
+defineScreenshots("mock test of a beginner", async ({ page, t, capture }) => {
+  await signInAs(page, "New");
+  await page.getByText(t("onboarding.level.beginner"), { exact: true }).click();
+  await openTab(page, t("common.tabs.progress"));
+  await capture("exam-empty-1-progress");
+  await page.goto("/score-history");
+  await page.getByText(t("exam.history.emptyTitle")).waitFor();
+  await capture("exam-empty-2-history");
+});
