@@ -44,7 +44,9 @@ export function buildItemQuestion(
   typedReadingsOn: boolean
 ): Question {
   if (isKanaItem(item)) {
-    return addKanaHints(buildKanaQuestion(item, countAttempts(progress), source), source);
+    const question = buildKanaQuestion(item, countAttempts(progress), source);
+    // Hints on the distractors of a script pair would identify the answer by elimination.
+    return source.drill === "scriptPair" ? question : addKanaHints(question, source);
   }
   if (item.level === "KANA") {
     const starterSource = { ...source, pool: selectStarterPool(item, source) };

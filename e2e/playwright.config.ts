@@ -35,7 +35,7 @@ export default defineConfig({
   reporter: "list",
   projects: [
     { name: "tests", testMatch: "*.spec.ts" },
-    { name: "screenshots", testMatch: "screenshots/*.capture.ts" },
+    { name: "screenshots", testMatch: "screenshots/*.capture.ts", fullyParallel: true },
     { name: "benchmarks", testMatch: "*.benchmark.ts" },
   ],
   use: {

@@ -24,9 +24,18 @@ function runExclusively<Result>(operation: () => Promise<Result>): Promise<Resul
  */
 let sharedHandle: SQLiteDatabase | undefined;
 
+async function createHandle(): Promise<SQLiteDatabase> {
+  const handle = await openDatabaseAsync("content.db");
+  // Installing a level writes megabytes at once, which large pages and a 16 MB cache speed up.
+  await handle.execAsync(
+    "PRAGMA page_size = 32768; PRAGMA cache_size = -16000; PRAGMA temp_store = MEMORY"
+  );
+  return handle;
+}
+
 export async function openDatabase(): Promise<SqlDatabase> {
   const database = await runExclusively(async () => {
-    sharedHandle ??= await openDatabaseAsync("content.db");
+    sharedHandle ??= await createHandle();
     return sharedHandle;
   });
   return {

@@ -29,7 +29,7 @@ export function MessageState({
         {title}
       </Text>
       {message ? (
-        <Text variant="subhead" color="foregroundMuted" isCentered>
+        <Text variant="subhead" color="foregroundMuted" isCentered style={styles.message}>
           {message}
         </Text>
       ) : null}
@@ -48,5 +48,6 @@ const styles = StyleSheet.create({
     gap: Spacing.medium,
     padding: Spacing.screen,
   },
+  message: { marginBottom: Spacing.small },
   action: { minWidth: 200, maxWidth: "100%" },
 });

@@ -14,7 +14,7 @@ function StageChange({ stage, previousStage }: AnswerOutcome): ReactElement {
   return (
     <View style={styles.change}>
       <StageIndicator stage={stage} />
-      {change !== 0 && (
+      {previousStage > 0 && change !== 0 && (
         <Text variant="footnote" color={change > 0 ? "primary" : "error"}>
           {change > 0 ? `+${change}` : `−${-change}`}
         </Text>

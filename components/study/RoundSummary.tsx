@@ -41,6 +41,12 @@ export function RoundSummary({
   const correctOutcomes = outcomes.filter((outcome) => outcome.isCorrect);
   const raisedCount = outcomes.filter(({ stage, previousStage }) => stage > previousStage).length;
   const loweredCount = outcomes.filter(({ stage, previousStage }) => stage < previousStage).length;
+  const stageMetrics = outcomes.every(({ previousStage }) => previousStage === 0)
+    ? [{ value: String(outcomes.length), label: t("study.summary.introduced") }]
+    : [
+        { value: String(raisedCount), label: t("study.summary.raised") },
+        { value: String(loweredCount), label: t("study.summary.lowered") },
+      ];
   const titleKey = kind === "lesson" && words.some(isKanaItem) ? "kanaLesson" : kind;
   return (
     <ScreenFrame>
@@ -69,8 +75,7 @@ export function RoundSummary({
               <Metrics
                 metrics={[
                   { value: `+${correctOutcomes.length}`, label: t("study.summary.fruit") },
-                  { value: String(raisedCount), label: t("study.summary.raised") },
-                  { value: String(loweredCount), label: t("study.summary.lowered") },
+                  ...stageMetrics,
                 ]}
               />
             </Card>

@@ -1,5 +1,7 @@
+import "./screens.css";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
+import { LogBox } from "react-native";
 
 import { drawSecureRandom } from "../../services/secureRandom";
 import type { Services } from "../../services/Services";
@@ -13,6 +15,9 @@ import { network } from "./network";
 import { reminders } from "./reminders";
 import { speechRecognizer, speechSynthesizer } from "./speech";
 import { TabNavigator } from "./TabNavigator";
+
+// The DOM build of Legend List passes the keyboard props of a ScrollView on to a <div>.
+LogBox.ignoreLogs([/keyboardDismissMode|keyboardShouldPersistTaps/]);
 
 export function createBrowserServices(): Services {
   return {

@@ -45,7 +45,7 @@ defineScreenshots("account", async ({ page, locale, t, capture }) => {
   await page.addStyleTag({ content: "#error-overlay, #error-toast { display: none }" });
   await sourcesButton.click();
   await getButton(page, t("common.backToForest")).waitFor();
-  await capture("account-8-error");
+  await capture("account-8-crash");
   await getButton(page, t("common.backToForest")).click();
   await page.getByTestId("forest-row").first().waitFor();
 });

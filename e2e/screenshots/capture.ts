@@ -69,7 +69,7 @@ async function listSeriousViolations(page: Page) {
 
 /**
  * Runs `visitScreens` once per variant, or for those named in VARIANTS=a,b. Each capture writes
- * screenshots/<variant>/<name>.png and fails on a serious axe violation.
+ * screenshots/<variant>/<name>.png and fails on a crash or a serious axe violation.
  */
 export function defineScreenshots(title: string, visitScreens: (scene: Scene) => Promise<void>) {
   const selectedNames = process.env.VARIANTS?.split(",");
@@ -84,6 +84,7 @@ export function defineScreenshots(title: string, visitScreens: (scene: Scene) =>
       test.use({ locale, colorScheme: colorScheme ?? "light", viewport });
       test(title, async ({ page }) => {
         test.slow();
+        const { t } = createI18n(locale);
         const getImagePath = (name: string) => join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
         async function capture(name: string) {
           await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -96,8 +97,10 @@ export function defineScreenshots(title: string, visitScreens: (scene: Scene) =>
             style: "[data-testid=test-logins], .__expo_fast_refresh { display: none }",
           });
           expect.soft(await listSeriousViolations(page), name).toEqual([]);
+          const hasCrashed = await page.getByText(t("common.errors.crash")).isVisible();
+          expect.soft(hasCrashed, `${name} shows the crash screen`).toBe(name.endsWith("-crash"));
         }
-        await visitScreens({ page, locale, t: createI18n(locale).t, capture, getImagePath });
+        await visitScreens({ page, locale, t, capture, getImagePath });
       });
     });
   }

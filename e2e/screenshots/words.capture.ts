@@ -37,5 +37,6 @@ defineScreenshots("words", async ({ page, t, capture }) => {
   await page.context().setOffline(true);
   await getButton(page, /^学生 /).click();
   await getButton(page, /^生/).click();
+  await page.getByText(t("words.kanji.words")).waitFor();
   await capture("words-8-kanji-offline");
 });
