@@ -16,3 +16,9 @@ export function* iterateRandomly<Item>(items: readonly Item[], random: Random): 
 export function shuffleItems<Item>(items: readonly Item[], random: Random): Item[] {
   return [...iterateRandomly(items, random)];
 }
+
+/** Returns up to `count` different ones of `items`. */
+export function sampleItems<Item>(items: readonly Item[], count: number, random: Random): Item[] {
+  const iterator = iterateRandomly(items, random);
+  return Array.from({ length: Math.min(count, items.length) }, (): Item => iterator.next().value);
+}

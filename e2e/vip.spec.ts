@@ -11,7 +11,7 @@ test("a learner buys VIP, downloads the Idioms forest and studies it offline aft
 }) => {
   await signInAs(page, "New");
   await getButton(page, /^あ/).click();
-  await getButton(page, "Switch forest").click();
+  await getButton(page, "Forest").click();
 
   await openForestCard(page, "idioms");
   await expect(page.getByRole("heading", { name: "Membership" })).toBeVisible();
@@ -25,7 +25,7 @@ test("a learner buys VIP, downloads the Idioms forest and studies it offline aft
   // The page itself needs the network to reload, so only the API is unreachable until then.
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.goto("/");
-  await getButton(page, "Switch forest").click();
+  await getButton(page, "Forest").click();
   await context.setOffline(true);
   await openForestCard(page, "idioms");
   await getButton(page, "Start today").click();

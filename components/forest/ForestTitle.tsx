@@ -13,7 +13,7 @@ export function ForestTitle(): ReactElement {
   const { t } = useTranslation();
   return (
     <Touchable
-      aria-label={t("forest.switch")}
+      accessibilityHint={t("forest.switch")}
       onPress={() => router.navigate("/forests")}
       style={styles.title}
     >

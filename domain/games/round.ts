@@ -1,5 +1,5 @@
 import { GAME_IDS, type GameId, type ProgressByWordId, type WordProgress } from "../learner";
-import { shuffleItems, type Random } from "../random";
+import { sampleItems, shuffleItems, type Random } from "../random";
 import { createDuePredicate } from "../scheduling";
 
 export const GAME_ROUND_SIZE = 10;
@@ -56,12 +56,14 @@ export function selectRoundWordIds({
   random,
 }: RoundRequest): string[] {
   const isDue = createDuePredicate(now);
-  function getPriority(record: WordProgress): number {
-    return previousWordIds.includes(record.wordId) ? -1 : Number(isDue(record));
-  }
-  const wordIds = records
-    .map((record) => ({ wordId: record.wordId, sortKey: getPriority(record) + random() }))
-    .sort((first, second) => second.sortKey - first.sortKey)
+  const isPrevious = ({ wordId }: WordProgress): boolean => previousWordIds.includes(wordId);
+  const otherRecords = records.filter((record) => !isPrevious(record));
+  const wordIds = [
+    otherRecords.filter(isDue),
+    otherRecords.filter((record) => !isDue(record)),
+    records.filter(isPrevious),
+  ]
+    .flatMap((candidates) => sampleItems(candidates, GAME_ROUND_SIZE, random))
     .slice(0, GAME_ROUND_SIZE)
     .map(({ wordId }) => wordId);
   return shuffleItems(wordIds, random);

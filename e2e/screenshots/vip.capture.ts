@@ -17,7 +17,7 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
   }
 
   await signInAs(page, "N4, day 45");
-  await getButton(page, t("forest.switch")).click();
+  await getButton(page, t("common.tabs.forest")).click();
   await capture("vip-01-forests");
   await captureCard("kanji", "vip-02-locked-forests");
   await openForestCard(page, "idioms");
@@ -58,7 +58,7 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
   await capture("vip-10-kanji-introduction");
   await getButton(page, t("common.close")).click();
 
-  await getButton(page, t("forest.switch")).click();
+  await getButton(page, t("common.tabs.forest")).click();
   await openForestCard(page, "homophones");
   await page.getByTestId("forest-row").getByRole("button").first().click();
   await getButton(page, t("forest.tree.lesson")).click();

@@ -8,7 +8,7 @@ export async function readWordIdsByRequirement(
   const [row] = await database.query<Record<WordRequirement, string | null>>(
     `SELECT group_concat(id) AS "none",
        group_concat(id) FILTER (WHERE kanji IS NOT NULL) AS kanji,
-       group_concat(id) FILTER (WHERE json->>'shufflePhraseRange' IS NOT NULL) AS phraseRange
+       group_concat(id) FILTER (WHERE has_phrase_range) AS phraseRange
      FROM words`
   );
   return {

@@ -1,7 +1,7 @@
 import type { SqlDatabase } from "../../services/sqlDatabase";
 
 /** Raise it with any change to the tables or to the JSON in them. The cache is then rebuilt. */
-const SCHEMA_VERSION = 2;
+const SCHEMA_VERSION = 1;
 
 const WORD_COLUMNS = `(
   id TEXT PRIMARY KEY,
@@ -11,6 +11,7 @@ const WORD_COLUMNS = `(
   kanji TEXT,
   forms TEXT NOT NULL,
   audio_url TEXT,
+  has_phrase_range INTEGER NOT NULL,
   search_text TEXT NOT NULL,
   json TEXT NOT NULL
 )`;

@@ -46,6 +46,7 @@ export function stageWords(
     word.kanji,
     listForms(word),
     word.audioUrl,
+    word.shufflePhraseRange !== null,
     createSearchText(word, locale),
     word,
   ]);
@@ -56,7 +57,8 @@ export function stageWords(
     },
     {
       sql: `INSERT OR REPLACE INTO staged_words
-            SELECT value->>0, ?, value->>1, value->>2, value->>3, value->>4, value->>5, value->>6, value->7
+            SELECT value->>0, ?, value->>1, value->>2, value->>3, value->>4, value->>5,
+              value->>6, value->>7, value->8
             FROM json_each(?)`,
       parameters: [id, JSON.stringify(rows)],
     },
