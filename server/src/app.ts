@@ -1,3 +1,5 @@
+import { constants as zlibConstants } from "node:zlib";
+
 import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
@@ -11,6 +13,8 @@ import { createPagesRouter } from "./pages/router.ts";
 import { routes } from "./routes.ts";
 
 const MAX_BODY_SIZE = "1mb";
+/** Makes a word page 13% smaller than the default of 4 does, at about the CPU cost of gzip. */
+const BROTLI_QUALITY = 6;
 
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
@@ -24,7 +28,9 @@ export function createApp(dependencies: Dependencies): Express {
   });
   app.use(createRequestLogger(dependencies.logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: "cross-origin" } }));
-  app.use(compression());
+  app.use(
+    compression({ brotli: { params: { [zlibConstants.BROTLI_PARAM_QUALITY]: BROTLI_QUALITY } } })
+  );
   app.use(express.json({ limit: MAX_BODY_SIZE }));
   app.use(createRouter(routes, dependencies));
   app.use(createPagesRouter(dependencies));

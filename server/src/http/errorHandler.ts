@@ -48,6 +48,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     // The handler may already have set the headers of a cacheable file.
     response.removeHeader("ETag");
+    response.removeHeader("Last-Modified");
     response.type("json").set("Cache-Control", "no-store");
     if (status === 401) {
       response.setHeader("WWW-Authenticate", "Bearer");

@@ -68,7 +68,7 @@ test("a recording that a kana item shares with a VIP-only word is public", async
 });
 
 test("an unknown recording is not found", async () => {
-  expect((await client.get(`/audio/${"0".repeat(64)}.mp3`)).status).toBe(404);
+  expect((await client.get(`/audio/${"0".repeat(16)}.mp3`)).status).toBe(404);
 });
 
 test("a recording that is missing from storage is not found", async () => {

@@ -1,5 +1,6 @@
 import { hash } from "node:crypto";
 import { readdirSync } from "node:fs";
+import { basename } from "node:path";
 
 import { stringify } from "csv-stringify/sync";
 import { expect, test } from "vitest";
@@ -13,7 +14,7 @@ const { importRows, runCommand, getBody } = await startContentServer();
 const ATTRIBUTION = ["--credit", "Test studio", "--license", "CC0"];
 
 function getAudioUrl(name: string) {
-  return `/audio/${hash("sha256", createMp3(name))}.mp3`;
+  return `/audio/${hash("sha256", createMp3(name)).slice(0, 16)}.mp3`;
 }
 
 function importAudio(names: string[], options: string[] = []) {
@@ -72,7 +73,7 @@ test("a one-mora recording serves that kana in both scripts", async () => {
   });
 });
 
-test("a starter word gets the recording of its JLPT twin, not of a homophone", async () => {
+test("a starter word gets the recording of the equivalent JLPT word, not of a homophone", async () => {
   await importRows([
     createWordRow(1, "橋/はし", { meaning_en: "bridge" }),
     createWordRow(2, "箸/はし", { meaning_en: "chopsticks" }),
@@ -141,6 +142,16 @@ test("a dry run stores no file and links no recording", async () => {
     audioDirectory,
   });
   expect([readdirSync(audioDirectory), await readAudioUrls()]).toEqual([[], {}]);
+});
+
+test("a recording whose hash collides with a stored file is refused", async () => {
+  await importRows([createWordRow(1)]);
+  const name = "約束【やくそく】";
+  const audioDirectory = createDirectory({ [basename(getAudioUrl(name))]: createMp3("other") });
+  await expect(
+    runCommand(["import-audio", createAudioDirectory(name)], { audioDirectory })
+  ).rejects.toThrow("hash collision");
+  expect(await readAudioUrls()).toEqual({});
 });
 
 test("a recording survives a new meaning but not a new reading", async () => {

@@ -5,6 +5,7 @@ import { z } from "zod";
 import { authenticateRequest } from "../../auth/sessions.ts";
 import { ApiError } from "../../http/errors.ts";
 import { definePublicRoute, RESPONSE_SENT } from "../../http/route.ts";
+import { AUDIO_FILE_NAME } from "../audio/fileNames.ts";
 import { isVipOnly } from "../schemas.ts";
 import { recordings, words } from "../tables.ts";
 
@@ -24,11 +25,6 @@ function sendRecording(
       if (!error || response.headersSent || response.destroyed) {
         return resolve();
       }
-      // The error response must not inherit the file's type and lifetime.
-      for (const name of ["Content-Type", "ETag", "Last-Modified"]) {
-        response.removeHeader(name);
-      }
-      response.setHeader("Cache-Control", "no-store");
       reject(error);
     });
   });
@@ -39,7 +35,7 @@ export const audioRoute = definePublicRoute({
   path: "/audio/{fileName}",
   operationId: "getAudio",
   summary: "Get a recording; one that only VIP-only words use requires a VIP's session",
-  request: { params: z.object({ fileName: z.string().regex(/^[0-9a-f]{64}\.mp3$/) }) },
+  request: { params: z.object({ fileName: z.string().regex(AUDIO_FILE_NAME) }) },
   otherResponses: {
     200: { description: "OK", content: AUDIO_CONTENT },
     206: { description: "Partial Content", content: AUDIO_CONTENT },

@@ -23,7 +23,7 @@ interface Item {
  * Maps the id of a JLPT word to the starter words that repeat it. Equal kana is not enough,
  * because homophones differ in pitch accent: a spelling or an English meaning must also agree.
  */
-async function findStarterTwins(
+async function indexEquivalentStarters(
   transaction: Transaction,
   headwords: Headword[]
 ): Promise<Map<string, Headword[]>> {
@@ -46,11 +46,13 @@ async function findStarterTwins(
         .toLowerCase()
     ),
   ];
-  const findTwins = (word: Headword): Headword[] =>
+  const findEquivalentStarters = (word: Headword): Headword[] =>
     (startersByKana[word.kana] ?? []).filter(
       (starter) => intersection(listIdentifiers(starter), listIdentifiers(word)).length > 0
     );
-  return new Map(headwords.filter(isJlptWord).map((word) => [word.id, findTwins(word)]));
+  return new Map(
+    headwords.filter(isJlptWord).map((word) => [word.id, findEquivalentStarters(word)])
+  );
 }
 
 /** Returns every pair of a candidate and a word or kana item that it pronounces. */
@@ -64,7 +66,7 @@ export async function matchCandidates(
     .from(kanaItems);
   const itemsById = new Map([...headwords, ...kanaRows].map((item) => [item.id, item]));
   const wordsBySpelling = indexBySpelling(headwords);
-  const twinsByWordId = await findStarterTwins(transaction, headwords);
+  const startersByWordId = await indexEquivalentStarters(transaction, headwords);
   const moraItemsByReading = groupBy(
     kanaRows.filter((item) => item.kind !== "combo"),
     (item) => normalizeReading(item.kana)
@@ -86,7 +88,7 @@ export async function matchCandidates(
   return candidates.flatMap((candidate) => {
     const { namedItems, reading } = resolveSubject(candidate);
     const sharingItems = [
-      ...namedItems.flatMap((item) => twinsByWordId.get(item.id) ?? []),
+      ...namedItems.flatMap((item) => startersByWordId.get(item.id) ?? []),
       ...(moraItemsByReading[reading] ?? []),
     ];
     const createMatches = (items: Item[], priority: number): Match[] =>

@@ -1,9 +1,9 @@
-import { hash } from "node:crypto";
 import { existsSync } from "node:fs";
-import { copyFile, mkdir, readFile, rename, stat } from "node:fs/promises";
+import { mkdir, readFile, rename, stat, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 
-import type { ContentIssue } from "../errors.ts";
+import { type ContentIssue, InputError } from "../errors.ts";
+import { computeAudioFileName } from "./fileNames.ts";
 
 const MAX_RECORDING_SIZE_MB = 5;
 /** An ID3 tag, or the sync word of an MPEG Layer III frame. */
@@ -24,7 +24,7 @@ export async function inspectAudioFile(sourcePath: string): Promise<AudioFile | 
   if (!MP3_SIGNATURE.test(bytes.toString("hex", 0, 3))) {
     return { source: sourcePath, message: "the file is not MP3 audio" };
   }
-  return { sourcePath, fileName: `${hash("sha256", bytes)}.mp3`, sizeBytes: bytes.length };
+  return { sourcePath, fileName: computeAudioFileName(bytes), sizeBytes: bytes.length };
 }
 
 /** Copies through a temporary name, so that an interrupted copy is never served. */
@@ -33,10 +33,16 @@ export async function storeAudioFile(
   audioDirectory: string
 ): Promise<void> {
   const targetPath = join(audioDirectory, fileName);
+  const bytes = await readFile(sourcePath);
   if (existsSync(targetPath)) {
+    if (!bytes.equals(await readFile(targetPath))) {
+      throw new InputError(
+        `${sourcePath}: hash collision with ${targetPath}; encode the recording again, or delete the stored file if it is corrupt`
+      );
+    }
     return;
   }
   await mkdir(audioDirectory, { recursive: true });
-  await copyFile(sourcePath, `${targetPath}.partial`);
+  await writeFile(`${targetPath}.partial`, bytes);
   await rename(`${targetPath}.partial`, targetPath);
 }
