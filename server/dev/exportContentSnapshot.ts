@@ -5,7 +5,6 @@ import { dirname, join } from "node:path";
 import { chunk } from "es-toolkit";
 import { z } from "zod";
 
-import { importBundledContent } from "../src/content/importing/importBundledContent.ts";
 import { MAX_STROKE_CHARACTER_COUNT } from "../src/content/routes.ts";
 import {
   kanjiSchema,
@@ -17,6 +16,7 @@ import { readContentVersions } from "../src/content/versions.ts";
 import { exitWithError } from "../src/lifecycle.ts";
 import { FOREST_IDS, JLPT_LEVELS, type Locale, LOCALES } from "../src/schemas.ts";
 import { type ContentServer, withContentServer } from "./contentServer.ts";
+import { importBundledContent } from "./importBundledContent.ts";
 
 async function fetchJson({ url, vipToken }: ContentServer, path: string): Promise<unknown> {
   const response = await fetch(`${url}${path}`, {

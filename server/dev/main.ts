@@ -1,6 +1,5 @@
 import { parseArgs } from "node:util";
 
-import { importBundledContent } from "../src/content/importing/importBundledContent.ts";
 import { openDatabase } from "../src/database/database.ts";
 import { getAudioDirectory, loadEnvironment } from "../src/environment.ts";
 import { createShutdownSignal, exitWithError, runService } from "../src/lifecycle.ts";
@@ -14,13 +13,14 @@ import {
 import { createDevApp } from "./devApp.ts";
 import { createDevDependencies } from "./devDependencies.ts";
 import { startFakeIdentityProvider } from "./fakeIdentityProvider.ts";
+import { importBundledContent } from "./importBundledContent.ts";
 import { startInbox } from "./inbox.ts";
 
 async function runDevServer(databaseUrl: string, shutdownSignal: AbortSignal): Promise<void> {
   const environment = loadEnvironment();
   const { HOST: host = "127.0.0.1", PORT: requestedPort = "4000" } = environment;
   const logger = createLogger("error");
-  const database = openDatabase(databaseUrl, logger);
+  const database = openDatabase(databaseUrl, { logger });
   if (await importBundledContent(database)) {
     console.log("Imported the content files.");
   }

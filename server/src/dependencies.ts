@@ -27,6 +27,6 @@ export interface Dependencies {
   secretKey: string;
   operator: Operator;
   rateLimits: RateLimits;
-  /** Addresses and subnets whose X-Forwarded-For header is believed. */
+  /** Addresses and subnets whose X-Forwarded-For header is trusted. */
   trustedProxies: string[];
 }

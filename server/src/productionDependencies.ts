@@ -10,6 +10,8 @@ import { createSmtpMailer } from "./mail/mailer.ts";
 import type { Fetch } from "./outbound.ts";
 import { DEFAULT_RATE_LIMITS } from "./rateLimits/limits.ts";
 
+const QUERY_TIMEOUT_MS = 10_000;
+
 interface NetworkAccess {
   fetch: Fetch;
   enableOnlineChecks: boolean;
@@ -22,7 +24,7 @@ export function createProductionDependencies(
   const logger = createLogger(variables.LOG_LEVEL);
   const googleClientIds = variables.GOOGLE_SIGN_IN_CLIENT_IDS;
   return {
-    database: openDatabase(variables.DATABASE_URL, logger),
+    database: openDatabase(variables.DATABASE_URL, { logger, queryTimeoutMs: QUERY_TIMEOUT_MS }),
     logger,
     getTime: Date.now,
     mailer: createSmtpMailer(variables.SMTP_URL, variables.MAIL_FROM),

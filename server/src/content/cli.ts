@@ -48,6 +48,16 @@ function printOutput(text: string): void {
   console.log(text);
 }
 
+/** An unexpected error is returned as it is, so that its stack is printed. */
+function describeFailure(error: unknown): unknown {
+  // Drizzle's own message quotes the parameters, which are up to a batch of rows.
+  if (error instanceof DrizzleQueryError) {
+    return `A database query failed: ${describeError(error.cause)}`;
+  }
+  const isSystemError = error instanceof Error && "syscall" in error;
+  return error instanceof InputError || isSystemError ? error.message : error;
+}
+
 const context: CommandContext = {
   contentDirectory: BUNDLED_CONTENT_DIRECTORY,
   audioDirectory: getAudioDirectory(environment),
@@ -61,8 +71,7 @@ try {
   await createProgram(context, printOutput).parseAsync();
 } catch (error) {
   progressBar.stop();
-  const isSystemError = error instanceof Error && "syscall" in error;
-  console.error(error instanceof InputError || isSystemError ? error.message : error);
+  console.error(describeFailure(error));
   process.exitCode = 1;
 } finally {
   if (database) {

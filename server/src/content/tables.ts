@@ -85,7 +85,7 @@ export const recordings = pgTable(
 );
 export type RecordingRow = typeof recordings.$inferSelect;
 
-/** One row: the digest of the bundled files at their latest import. */
+/** One row: the digest of the bundled files when the dev entry last imported them. */
 export const bundledContent = pgTable("bundled_content", { digest: text().primaryKey() });
 
 // `publishContent` derives the remaining tables from those above.

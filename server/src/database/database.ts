@@ -5,6 +5,8 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import { Client, Pool } from "pg";
 import type { Logger } from "pino";
 
+import { isConnectionError } from "./errors.ts";
+
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
@@ -13,10 +15,20 @@ const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 const DRIZZLE_CONFIG = { casing: "snake_case" } as const;
 
-export function openDatabase(databaseUrl: string, logger?: Logger): Database {
+interface DatabaseOptions {
+  logger?: Logger;
+  /** Without it, a query to an unresponsive server holds its connection indefinitely. */
+  queryTimeoutMs?: number;
+}
+
+export function openDatabase(
+  databaseUrl: string,
+  { logger, queryTimeoutMs }: DatabaseOptions = {}
+): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    query_timeout: queryTimeoutMs,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
@@ -40,9 +52,14 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle(client, DRIZZLE_CONFIG).transaction(callback);
-  } finally {
+    const result = await drizzle(client, DRIZZLE_CONFIG).transaction(callback);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open, so the connection must not be reused.
+    const shouldDestroy = isConnectionError(error);
+    client.release(shouldDestroy);
+    throw error;
   }
 }
 

@@ -3,7 +3,7 @@ const CONNECTION_ERROR_CODE =
   /^(ECONN(REFUSED|RESET)|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08...|57P0.|53300)$/;
 /** pg reports these failures without a code. */
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded|Client has encountered a connection error)/;
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client has encountered a connection error)/;
 
 export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) {

@@ -8,7 +8,8 @@ function describeRequest(
   { responseTime }: { responseTime: number }
 ): object {
   const { method, route }: { method: string; route?: { path: string } } = request;
-  return { method, route: route?.path, status: response.statusCode, durationMs: responseTime };
+  const status = response.headersSent ? response.statusCode : undefined;
+  return { method, route: route?.path, status, durationMs: responseTime };
 }
 
 /** Logs the route pattern of each request: never its URL, headers, body or IP address. */

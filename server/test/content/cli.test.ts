@@ -6,7 +6,7 @@ import { createTestDatabase } from "../support/database.ts";
 import { createContentDirectory } from "./support/files.ts";
 import { createKanjiRow } from "./support/rows.ts";
 
-const { databaseUrl } = await createTestDatabase();
+const { database, databaseUrl } = await createTestDatabase();
 const missingDatabaseUrl = Object.assign(new URL(databaseUrl), { pathname: "mebae_missing" }).href;
 
 function spawnScript(commandLine: string[], url: string) {
@@ -38,5 +38,17 @@ test("a missing database gives one line that names the setting", () => {
   expect(result).toMatchObject({
     status: 1,
     stderr: expect.stringMatching(/^DATABASE_URL .*mebae_missing.*\n$/),
+  });
+});
+
+test("a failed query gives one line, without its rows", async () => {
+  await database.execute("ALTER TABLE kanji_meanings ADD CHECK (character <> '猫')");
+  const result = spawnScript(
+    ["import", createContentDirectory([createKanjiRow("猫")])],
+    databaseUrl
+  );
+  expect(result).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^A database query failed: [^猫\n]*\n$/),
   });
 });

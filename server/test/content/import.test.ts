@@ -3,8 +3,9 @@ import { join } from "node:path";
 
 import { describe, expect, test } from "vitest";
 
-import { importBundledContent } from "../../src/content/importing/importBundledContent.ts";
+import { importBundledContent } from "../../dev/importBundledContent.ts";
 import { readContentVersions } from "../../src/content/versions.ts";
+import { buildMembership, buildProgress } from "../support/records.ts";
 import { createContentDirectory, formatTsv } from "./support/files.ts";
 import {
   createExamItemRow,
@@ -15,7 +16,7 @@ import {
 } from "./support/rows.ts";
 import { startContentServer } from "./support/script.ts";
 
-const { database, clock, learner, createLearner, importRows, runCommand, getBody } =
+const { database, learner, createLearner, importRows, runCommand, getBody } =
   await startContentServer();
 
 const BANK = [
@@ -28,20 +29,6 @@ const BANK = [
   [createKanaRow()],
   [createExamItemRow()],
 ];
-
-function createProgress(wordId: string) {
-  return {
-    wordId,
-    stage: 3,
-    dueAt: clock.now,
-    correctCount: 3,
-    wrongCount: 0,
-    lastWrongAt: null,
-    introducedOn: "2027-01-01",
-    wasKnown: false,
-    updatedAt: clock.now,
-  };
-}
 
 async function listWordIds() {
   const { words } = await getBody("/words?level=N5");
@@ -97,13 +84,13 @@ test.each([
 test("an edited meaning reaches the next sync and leaves progress untouched", async () => {
   const { client } = await createLearner();
   await importRows([createWordRow(1)]);
-  await client.put("/progress").send({ records: [createProgress("w00001")] });
+  await client.put("/progress").send({ records: [buildProgress({ wordId: "w00001" })] });
   await importRows([{ ...createWordRow(1), meaning_en: "appointment" }]);
 
   const { body } = await client.get("/sync?since=0");
   expect(body).toMatchObject({
     contentVersions: { "words:N5": 2 },
-    progress: [createProgress("w00001")],
+    progress: [buildProgress({ wordId: "w00001" })],
   });
   expect(await getBody("/words?level=N5")).toMatchObject({
     version: 2,
@@ -126,6 +113,21 @@ test("a word that duplicates a stored word is refused", async () => {
   await importRows([createWordRow(1)]);
   await expect(importRows([createWordRow(2)])).rejects.toThrow("duplicates word w00001");
 });
+
+test("an import warns about an id that is reused for another word", async () => {
+  await importRows([createWordRow(1)]);
+  expect(await importRows([createWordRow(1, "猫/ねこ")])).toContain(
+    "Warning: w00001 changes from 約束 to 猫"
+  );
+});
+
+test.each(["明日/あす", "あした"])(
+  "correcting 明日/あした to %s gives no warning",
+  async (headword) => {
+    await importRows([createWordRow(1, "明日/あした")]);
+    expect(await importRows([createWordRow(1, headword)])).not.toContain("Warning");
+  }
+);
 
 test("an exam item may be imported before its word", async () => {
   expect(await importRows([createExamItemRow({ word_id: "w00001" })])).toContain(
@@ -155,15 +157,8 @@ describe("--prune", () => {
       createWordRow(11 + index, kana)
     );
     await importRows(rows, [createExamItemRow({ word_id: "w00014" })]);
-    const membership = {
-      forestId: "personal",
-      wordId: "w00013",
-      sortKey: 1,
-      isRemoved: false,
-      updatedAt: clock.now,
-    };
-    await learner.client.put("/progress").send({ records: [createProgress("w00012")] });
-    await learner.client.put("/trees").send({ records: [membership] });
+    await learner.client.put("/progress").send({ records: [buildProgress({ wordId: "w00012" })] });
+    await learner.client.put("/trees").send({ records: [buildMembership({ wordId: "w00013" })] });
 
     const output = await runCommand(["import", "--prune"], {
       contentDirectory: createContentDirectory(rows.slice(0, 1)),

@@ -119,12 +119,14 @@ test("an editor's recording replaces a collection's, and not the reverse", async
   expect(await readAudioUrls()).toEqual({ w00001: getAudioUrl("w00001") });
 });
 
-test("an import prints unmatched files, new versions and coverage per level", async () => {
+test.each([
+  ["the unmatched files", /Unmatched: .*犬【いぬ】.mp3\nFiles: 1 matched, 1 unmatched/],
+  ["the new versions", /New versions: words:N5\n/],
+  ["the coverage per level", /N5 +2 +1 +50%/],
+])("an import prints %s", async (_description, expectedPattern) => {
   await importRows([createWordRow(1), createWordRow(2, "ねこ")]);
   const output = await importAudio(["約束【やくそく】", "犬【いぬ】"], ["--list-unmatched"]);
-  expect(output).toMatch(/Unmatched: .*犬【いぬ】.mp3\nFiles: 1 matched, 1 unmatched/);
-  expect(output).toContain("New versions: words:N5\n");
-  expect(output).toMatch(/N5 +2 +1 +50%/);
+  expect(output).toMatch(expectedPattern);
 });
 
 test("a repeated import changes nothing", async () => {

@@ -139,10 +139,16 @@ test("exam items are listed by level", async () => {
   });
 });
 
-test("a level is compressed", async () => {
+test.each([
+  ["gzip", "gzip"],
+  ["gzip, deflate, br", "br"],
+  ["zstd, br, gzip", "br"],
+])("a client that accepts %s gets a level in %s", async (acceptedEncodings, expectedEncoding) => {
   await importRows([createWordRow(1), createWordRow(2, "ねこ"), createWordRow(3, "いぬ")]);
-  const response = await learner.client.get("/words?level=N5").set("Accept-Encoding", "gzip");
-  expect(response.headers["content-encoding"]).toBe("gzip");
+  const response = await learner.client
+    .get("/words?level=N5")
+    .set("Accept-Encoding", acceptedEncodings);
+  expect(response.headers["content-encoding"]).toBe(expectedEncoding);
 });
 
 test.each(PATHS)("%s answers 304 to its ETag", async (path) => {

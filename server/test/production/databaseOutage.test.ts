@@ -6,11 +6,13 @@ import { getOutcome } from "../support/responses.ts";
 import { startTestServer } from "../support/server.ts";
 import { startDatabaseProxy } from "./support/databaseProxy.ts";
 
+const QUERY_TIMEOUT_MS = 2000;
+
 const server = await startTestServer();
 
-async function startProxiedInstance() {
+async function startProxiedInstance(queryTimeoutMs?: number) {
   const proxy = await startDatabaseProxy(server.databaseUrl);
-  const database = openDatabase(proxy.databaseUrl);
+  const database = openDatabase(proxy.databaseUrl, { queryTimeoutMs });
   onTestFinished(() => closeDatabase(database));
   const { client } = await (await server.startInstance({ database })).createLearner();
   return { proxy, database, client };
@@ -31,9 +33,22 @@ test("uploads succeed again after a database restart", async () => {
   expect(getOutcome(await uploadRecords(client, "events", buildEvent()))).toBe("200");
 });
 
-test("a transaction that fails at BEGIN gives up its connection", async () => {
+test("a transaction that fails at BEGIN releases its connection", async () => {
   const { proxy, database } = await startProxiedInstance();
   proxy.stop();
+  await expect(runTransaction(database, async () => {})).rejects.toThrow("begin");
+  expect(database.$client.totalCount).toBe(0);
+});
+
+test("a request answers 503 when its query times out", async () => {
+  const { proxy, client } = await startProxiedInstance(QUERY_TIMEOUT_MS);
+  proxy.suspendConnections();
+  expect(getOutcome(await client.get("/health"))).toBe("503 service_unavailable");
+});
+
+test("the connection of a transaction that timed out is not reused", async () => {
+  const { proxy, database } = await startProxiedInstance(QUERY_TIMEOUT_MS);
+  proxy.suspendConnections();
   await expect(runTransaction(database, async () => {})).rejects.toThrow("begin");
   expect(database.$client.totalCount).toBe(0);
 });

@@ -43,6 +43,7 @@ export async function runImport(
     { dryRun, onProgress }
   );
   return [
+    ...result.warnings.map((warning) => `Warning: ${warning}`),
     ...formatChangeCounts({
       Words: result.words,
       Kanji: result.kanji,

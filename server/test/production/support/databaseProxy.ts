@@ -31,6 +31,12 @@ export async function startDatabaseProxy(databaseUrl: string) {
         socket.destroy();
       }
     },
+    /** The open connections stay open and forward no further query. */
+    suspendConnections() {
+      for (const socket of sockets) {
+        socket.unpipe().resume();
+      }
+    },
     resume() {
       isStopped = false;
     },

@@ -3,12 +3,15 @@ import { readFile } from "node:fs/promises";
 
 import { eq } from "drizzle-orm";
 
-import type { Database } from "../../database/database.ts";
-import { changeContent } from "../publishing/changeContent.ts";
-import { bundledContent } from "../tables.ts";
-import { BUNDLED_CONTENT_DIRECTORY, listContentFiles } from "../validation/contentFiles.ts";
-import { parseContent } from "../validation/parseContent.ts";
-import { importContent } from "./importContent.ts";
+import { importContent } from "../src/content/importing/importContent.ts";
+import { changeContent } from "../src/content/publishing/changeContent.ts";
+import { bundledContent } from "../src/content/tables.ts";
+import {
+  BUNDLED_CONTENT_DIRECTORY,
+  listContentFiles,
+} from "../src/content/validation/contentFiles.ts";
+import { parseContent } from "../src/content/validation/parseContent.ts";
+import type { Database } from "../src/database/database.ts";
 
 async function hashFiles(filePaths: string[]): Promise<string> {
   const hash = createHash("sha256");
