@@ -40,8 +40,6 @@ export function findTileSolution(
 ): string[] {
   const solution = listPromptWords(prompt, locale)
     .map((word) => listTileTexts(gameId, word))
-    // Two words can share an example and shuffle ranges of different lengths.
-    .sort((first, second) => second.length - first.length)
     .find((texts) => texts.length > 0 && texts.every((text) => bankTexts.includes(text)));
   if (!solution) {
     throw new Error(`The tiles [${bankTexts.join(", ")}] cannot answer ${JSON.stringify(prompt)}`);
