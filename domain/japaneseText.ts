@@ -15,3 +15,15 @@ export function foldKatakana(text: string): string {
     String.fromCharCode(character.charCodeAt(0) - KATAKANA_TO_HIRAGANA_OFFSET)
   );
 }
+
+/**
+ * Folds what keyboards and pasted text add and Unicode normalization keeps: zero-width characters,
+ * typographic apostrophes and spacing voicing marks. Call it before normalizing.
+ */
+export function foldTypography(text: string): string {
+  return text
+    .replace(/[\u00ad\u200b-\u200f\u2060]/g, "")
+    .replace(/[’‘ʼ`´]/g, "'")
+    .replaceAll("゛", "\u3099")
+    .replaceAll("゜", "\u309a");
+}

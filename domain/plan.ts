@@ -15,10 +15,9 @@ export const PASS_SCORES: Record<JlptLevel, number> = { N5: 80, N4: 90, N3: 95, 
 
 export function calculateNewWordsPerDay(unknownWordCount: number, daysToExam: number): number {
   const learningDayCount = daysToExam - REVIEW_BUFFER_DAYS;
-  if (learningDayCount <= 0 || unknownWordCount <= 0) {
-    return 0;
-  }
-  return clamp(Math.ceil(unknownWordCount / learningDayCount), MIN_NEW_PER_DAY, MAX_NEW_PER_DAY);
+  return learningDayCount > 0 && unknownWordCount > 0
+    ? clamp(Math.ceil(unknownWordCount / learningDayCount), MIN_NEW_PER_DAY, MAX_NEW_PER_DAY)
+    : 0;
 }
 
 export type Pace = {

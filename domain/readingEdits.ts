@@ -48,6 +48,17 @@ function listKanjiRuns({ kanji, kana }: Word): KanjiRun[] {
   }));
 }
 
+/** Returns the reading of a saying with its particle は as わ, or no reading if it has no particle. */
+export function listParticleReadings(word: Word): string[] {
+  if (!word.partsOfSpeech.includes("expression") || !word.kanji?.includes("は")) {
+    return [];
+  }
+  const runs = listKanjiRuns(word);
+  const isKanjiReading = (index: number): boolean =>
+    runs.some(({ offset, reading }) => index >= offset && index < offset + reading.length);
+  return [word.kana.replace(/は/g, (kana, index: number) => (isKanjiReading(index) ? kana : "わ"))];
+}
+
 function listMorae({ reading, offset }: KanjiRun): Mora[] {
   return [...reading.matchAll(MORA_PATTERN)].map(({ 0: text, index }) => ({
     text,

@@ -1,12 +1,11 @@
 import { toKana, toRomaji } from "wanakana";
 
-import { foldKatakana } from "./japaneseText";
+import { foldKatakana, foldTypography } from "./japaneseText";
 
 /** Spellings with one meaning, rewritten to the form that wanakana reads. */
 const REWRITES: [pattern: RegExp, replacement: string][] = [
-  [/[’‘`]/g, "'"],
-  [/[‐–—−]/g, "-"],
-  [/n\s+/g, "n'"],
+  [/[‐–—―−]/g, "-"],
+  [/xn|n\s+|n-/g, "n'"],
   [/\s+/g, ""],
   [/m(?=[bpm])/g, "n'"],
   [/tch/g, "cch"],
@@ -15,17 +14,29 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/[āâ]/g, "aa"],
   [/[īî]/g, "ii"],
   [/[ūû]/g, "uu"],
+  [/ê/g, "ē"],
+  [/ô/g, "ō"],
+  [/wō/g, "whoo"],
 ];
 
-/** Spellings with two meanings: "nna" is んな in Hepburn and んあ on an IME. */
-const AMBIGUITIES: [pattern: RegExp, replacements: string[]][] = [
-  [/nn/g, ["n'n", "n'"]],
-  [/[ōô]/g, ["ou", "oo"]],
-  [/[ēê]/g, ["ei", "ee"]],
-];
+/** Spellings with two meanings: "nna" is んな in Hepburn and んあ on an IME; "ti" is ち or てぃ. */
+const AMBIGUITIES = new Map([
+  ["nn", ["n'n", "n'"]],
+  ["ō", ["ou", "oo"]],
+  ["ē", ["ei", "ee"]],
+  ["ti", ["ti", "thi"]],
+  ["di", ["di", "dhi"]],
+  ["tu", ["tu", "twu"]],
+  ["du", ["du", "dwu"]],
+  ["dyu", ["dyu", "dhu"]],
+  ["wo", ["wo", "who"]],
+]);
+const AMBIGUITY_PATTERN = new RegExp(`(${[...AMBIGUITIES.keys()].join("|")})`);
+/** Each ambiguity doubles the candidates. This covers five in one word. */
+const MAX_CANDIDATE_COUNT = 32;
 
-/** Words that end in the particle は, which is pronounced and romanized as "wa". */
-const FINAL_PARTICLE_PATTERN = /(こんにち|こんばん|で|じつ|また|あるい|もしく)は$/;
+/** Words with the particle は, which is pronounced and romanized as "wa". */
+const PARTICLE_PATTERN = /(こんにち|こんばん|[でて]|じつ|また|あるい|もしく)は$|^(と)は/;
 
 /** Letters that can finish a syllable after its consonants. "hi" turns "c" into "chi". */
 const SYLLABLE_ENDINGS = ["a", "i", "u", "e", "o", "hi"];
@@ -38,24 +49,29 @@ export function isKanaReading(text: string): boolean {
   return /^[ぁ-ゖー]+$/.test(text);
 }
 
+function normalizeRomaji(text: string): string {
+  return foldTypography(text).normalize("NFKC").toLowerCase().trim();
+}
+
 /** Returns every hiragana reading of `text`. Letters that form no kana stay letters. */
 export function listKanaCandidates(text: string): string[] {
-  let romaji = text.normalize("NFKC").toLowerCase().trim();
+  let romaji = normalizeRomaji(text);
   for (const [pattern, replacement] of REWRITES) {
     romaji = romaji.replace(pattern, replacement);
   }
-  let candidates = [romaji];
-  for (const [pattern, replacements] of AMBIGUITIES) {
-    candidates = candidates.flatMap((candidate) =>
-      replacements.map((replacement) => candidate.replace(pattern, replacement))
-    );
+  let candidates = [""];
+  for (const part of romaji.split(AMBIGUITY_PATTERN)) {
+    const spellings = AMBIGUITIES.get(part) ?? [part];
+    candidates = candidates
+      .flatMap((prefix) => spellings.map((spelling) => prefix + spelling))
+      .slice(0, MAX_CANDIDATE_COUNT);
   }
-  return [...new Set(candidates)].map((candidate) => foldKatakana(toKana(candidate)));
+  return candidates.map((candidate) => foldKatakana(toKana(candidate)));
 }
 
 /** Returns how `text` can continue when it ends in a consonant, as "gak" and an IME's "がｋ" do. */
 export function completeLastSyllable(text: string): SyllableCompletion | null {
-  const romaji = text.normalize("NFKC").toLowerCase().trim();
+  const romaji = normalizeRomaji(text);
   if (!/[b-df-hj-np-tv-z]$/.test(romaji)) {
     return null;
   }
@@ -86,12 +102,11 @@ export function expandLongVowels(kana: string): string {
   );
 }
 
-/** Merges the kana that one romaji spelling can stand for, such as "zu" for ず and づ. */
+/** Writes `kana` as its Hepburn romaji reads, such as ず for づ. The length does not change. */
 export function foldRomajiHomographs(kana: string): string {
   return kana
-    .replace(FINAL_PARTICLE_PATTERN, "$1わ")
+    .replace(PARTICLE_PATTERN, "$1$2わ")
     .replaceAll("づ", "ず")
-    .replace(/ぢ|でぃ/g, "じ")
-    .replaceAll("てぃ", "ち")
-    .replace(/を|うぉ/g, "お");
+    .replaceAll("ぢ", "じ")
+    .replaceAll("を", "お");
 }

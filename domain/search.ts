@@ -1,7 +1,8 @@
 import { listForms, type Word } from "./content";
 import { decomposeHangul } from "./hangul";
-import { foldKatakana } from "./japaneseText";
+import { foldKatakana, foldTypography } from "./japaneseText";
 import type { Locale } from "./locale";
+import { listParticleReadings } from "./readingEdits";
 import {
   completeLastSyllable,
   expandLongVowels,
@@ -28,19 +29,22 @@ export type SearchQuery = {
 // Only this block is removed: the marks of kana (が) and of Thai (ข้าว) distinguish words.
 const LATIN_COMBINING_MARKS = /[\u0300-\u036f]/g;
 
+/** Composes sara am, which NFKD splits, with its tone mark typed in any order, and two เ as แ. */
+function foldThaiKeystrokes(text: string): string {
+  return text
+    .replace(/\u0e4d([\u0e48-\u0e4b]?)\u0e32([\u0e48-\u0e4b]?)/g, "$1$2\u0e33")
+    .replaceAll("\u0e40\u0e40", "\u0e41");
+}
+
 /** Folds case, width, katakana, Latin diacritics and white space, for queries and indexed text. */
 export function normalizeSearchText(text: string): string {
-  const withoutDiacritics = text
+  const withoutDiacritics = foldTypography(text)
     .normalize("NFKD")
     .toLowerCase()
     .replace(LATIN_COMBINING_MARKS, "")
+    .replace(/[đð]/g, "d")
     .normalize("NFC");
-  return foldKatakana(withoutDiacritics)
-    .replaceAll("đ", "d")
-    // NFKD splits the Thai vowel sara am, and NFC does not compose it again.
-    .replaceAll("\u0e4d\u0e32", "\u0e33")
-    .replace(/\s+/g, " ")
-    .trim();
+  return foldThaiKeystrokes(foldKatakana(withoutDiacritics)).replace(/\s+/g, " ").trim();
 }
 
 function createSearchTerm(text: string): string {
@@ -59,6 +63,7 @@ export function createSearchText(word: Word, locale: Locale): string {
     ...listForms(word),
     // The form that Hepburn romaji gives: "koohii", "tsuzuku", "konnichiwa".
     foldRomajiHomographs(expandLongVowels(foldKatakana(word.kana))),
+    ...listParticleReadings(word).map(foldRomajiHomographs),
     ...word.meanings,
     ...word.meanings.map((meaning) => getCoreMeaning(meaning, locale)),
   ];

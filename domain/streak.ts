@@ -2,11 +2,12 @@ import { addDays, countDaysBetween } from "./localDate";
 
 /**
  * Counts the consecutive days with a review that end today, or yesterday while today has none.
- * A learner who travels west can already have a review dated tomorrow; the run then ends there.
+ * A learner who travels west can already have a review dated tomorrow, which extends today's run.
  */
 export function calculateStreak(reviewDates: string[], currentDate: string): number {
   const dates = new Set(reviewDates);
-  const lastDate = [1, 0, -1]
+  const dayOffsets = dates.has(currentDate) ? [1, 0] : [-1, 1];
+  const lastDate = dayOffsets
     .map((offset) => addDays(currentDate, offset))
     .find((date) => dates.has(date));
   if (lastDate === undefined) {

@@ -3,7 +3,7 @@ import type { WordProgress } from "./learner";
 import { createPhoneticDistractors } from "./phoneticDistractors";
 import { OPTION_COUNT, type Question, type QuestionOption, type QuestionText } from "./question";
 import { shuffleItems, type Random } from "./random";
-import type { KanjiByCharacter } from "./readingEdits";
+import { listParticleReadings, type KanjiByCharacter } from "./readingEdits";
 import { selectDistractors } from "./wordDistractors";
 
 export const QUESTION_MODES = ["meaning", "reading", "listening"] as const;
@@ -117,7 +117,11 @@ export function buildScheduledQuestion(
     (progress?.stage ?? 0) >= MIN_TYPED_READING_STAGE
   ) {
     // The prompt is the spelling alone, so a homograph's reading is a correct answer too.
-    const acceptedForms = [...listReadings(word), ...word.homographReadings];
+    const acceptedForms = [
+      ...listReadings(word),
+      ...listParticleReadings(word),
+      ...word.homographReadings,
+    ];
     return { ...question, type: "typedReading", options: [], acceptedForms };
   }
   return question;

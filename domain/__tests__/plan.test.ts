@@ -13,6 +13,9 @@ test.each([
   [600, 7, 0],
   [600, -1, 0],
   [0, 67, 0],
+  [-1, 67, 0],
+  [NaN, 67, 0],
+  [600, NaN, 0],
 ])(
   "%i unknown words and %i days to the exam give %i new words a day",
   (unknownWordCount, daysToExam, expected) => {

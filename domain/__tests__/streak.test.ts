@@ -11,6 +11,17 @@ test.each([
   expect(calculateStreak(REVIEW_DATES, currentDate)).toBe(expected);
 });
 
+test("a review dated tomorrow does not hide the run that ends yesterday", () => {
+  expect(calculateStreak(["2027-01-07", "2027-01-08", "2027-01-10"], "2027-01-09")).toBe(2);
+});
+
+test.each([
+  ["2027", 2],
+  ["2028", 1],
+])("reviews on 28 February and 1 March %s are a streak of %i", (year, expected) => {
+  expect(calculateStreak([`${year}-02-28`, `${year}-03-01`], `${year}-03-01`)).toBe(expected);
+});
+
 test("unordered and repeated dates count once each", () => {
   expect(calculateStreak(["2027-01-02", "2027-01-01", "2027-01-02"], "2027-01-02")).toBe(2);
 });

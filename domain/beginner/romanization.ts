@@ -3,7 +3,22 @@ import { toRomaji } from "wanakana";
 import { foldKatakana } from "../japaneseText";
 import { joinSegmentText, parseSentence } from "../sentence";
 
-const FOREIGN_SOUNDS = { ふぁ: "fa", ふぃ: "fi", ふぇ: "fe", ふぉ: "fo" };
+/** wanakana reads these small kana as full-size ones: "tei" for てぃ. */
+const FOREIGN_SOUNDS = {
+  ふぁ: "fa",
+  ふぃ: "fi",
+  ふぇ: "fe",
+  ふぉ: "fo",
+  てぃ: "ti",
+  でぃ: "di",
+  でゅ: "dyu",
+  とぅ: "tu",
+  どぅ: "du",
+  うぃ: "wi",
+  うぇ: "we",
+  うぉ: "wo",
+  んうぃ: "nwi",
+};
 /** A phrase-final particle that is read as written. The の of あの and この is not one. */
 const PARTICLE_PATTERN = /^(..+?|[^あこそど])(まで|より|[がにのとで])$/;
 const MACRON_VOWELS: Record<string, string> = { a: "ā", i: "ī", u: "ū", e: "ē", o: "ō" };

@@ -1,4 +1,5 @@
 import { listForms, listReadings, listSpellings, type Word } from "../content";
+import { listParticleReadings } from "../readingEdits";
 import { gradeTypedAnswer } from "../typedAnswer";
 
 /** Speech recognizers write numbers in digits: 3つ for 三つ. */
@@ -15,7 +16,7 @@ export type DictationAnswer = { text: string; isCorrect: boolean };
 /** Includes the spellings of the homophones in `pool`, which sound alone cannot distinguish. */
 export function listDictationForms(word: Word, pool: readonly Word[]): string[] {
   const homophones = pool.filter((other) => listReadings(other).includes(word.kana));
-  return [...listForms(word), ...homophones.flatMap(listSpellings)];
+  return [...listForms(word), ...listParticleReadings(word), ...homophones.flatMap(listSpellings)];
 }
 
 /**
@@ -28,6 +29,7 @@ export function selectSpokenAnswer(
 ): DictationAnswer | undefined {
   const answers = transcripts.flatMap((transcript) => {
     const text = transcript
+      .normalize("NFKC")
       .replace(/\s/g, "")
       .replace(/\d+/g, (digits) => KANJI_NUMERALS.get(Number(digits)) ?? digits);
     const grade = gradeTypedAnswer(text, acceptedForms);

@@ -1,4 +1,6 @@
 import { createWord } from "../../../__tests__/support/fixtures";
+import { listAllWords } from "../../../dev/node/answerKey";
+import { gradeTypedAnswer } from "../../typedAnswer";
 import { listDictationForms, selectSpokenAnswer } from "../dictation";
 
 const friend = createWord({
@@ -44,7 +46,19 @@ test("a homophone's spelling is accepted", () => {
 
 test.each([
   ["3つ", "三つ"],
+  ["３つ", "三つ"],
   ["20歳", "二十歳"],
 ])("the transcript %s matches the spelling %s", (transcript, spelling) => {
   expect(selectSpokenAnswer([transcript], [spelling])?.isCorrect).toBe(true);
+});
+
+test.each([
+  ["toki wa kane nari", "時は金なり", "correct"],
+  ["rui wa tomo o yobu", "類は友を呼ぶ", "correct"],
+  ["se ni hara wa kaerarenai", "背に腹は代えられない", "correct"],
+  ["se ni wara wa kaerarenai", "背に腹は代えられない", "incorrect"],
+  ["atewameru", "当てはめる", "incorrect"],
+])("only a particle は is read as wa: %s for %s is %s", (input, spelling, expected) => {
+  const word = listAllWords().find(({ kanji }) => kanji === spelling)!;
+  expect(gradeTypedAnswer(input, listDictationForms(word, []))).toBe(expected);
 });
