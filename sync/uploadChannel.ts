@@ -44,17 +44,15 @@ function correctClockOffsets<Item>(
   collection.replace(correctedRecords, currentOffsetMs);
 }
 
-async function uploadBatch<Item>(
-  store: LearnerStore,
-  definition: ChannelDefinition<Item>,
-  records: Item[]
-): Promise<number> {
-  const {
+/** Resolves to the records that the server rejected as invalid, and as dated in the future. */
+async function sendBatch<Item>(
+  {
     collection,
     send,
-    timeShift,
     acknowledge = (settled) => collection.markSynced(settled),
-  } = definition;
+  }: ChannelDefinition<Item>,
+  records: Item[]
+): Promise<{ invalidRecords: Item[]; futureRecords: Item[] }> {
   const { acceptedIds, rejected, revision } = await send(records);
   const listRejected = (code: string): Item[] =>
     rejected.flatMap((rejection) =>
@@ -71,16 +69,30 @@ async function uploadBatch<Item>(
     ],
     revision
   );
+  return { invalidRecords, futureRecords: listRejected("timestamp_in_future") };
+}
 
-  // The device clock was ahead and has been set right since, so the true time is unknown.
-  if (timeShift) {
-    const movedRecords = listRejected("timestamp_in_future").map((record): [Item, Item] => [
-      record,
-      timeShift.moveTo(record, store.getTime()),
-    ]);
-    collection.replace(movedRecords, store.clockOffsetMs.getSnapshot());
+/** Resolves to the number of records that the server rejected as invalid. */
+async function uploadBatch<Item>(
+  store: LearnerStore,
+  definition: ChannelDefinition<Item>,
+  records: Item[]
+): Promise<number> {
+  const { collection, timeShift } = definition;
+  const { invalidRecords, futureRecords } = await sendBatch(definition, records);
+  if (!timeShift || futureRecords.length === 0) {
+    return invalidRecords.length;
   }
-  return invalidRecords.length;
+
+  // The device clock was ahead and has been set right since, so the true time is unknown. The retry
+  // precedes the pull, because an earlier upload without a response may have stored these records.
+  const replacements = futureRecords.map((record): [Item, Item] => [
+    record,
+    timeShift.moveTo(record, store.getTime()),
+  ]);
+  const movedRecords = collection.replace(replacements, store.clockOffsetMs.getSnapshot());
+  const retry = movedRecords.length > 0 ? await sendBatch(definition, movedRecords) : undefined;
+  return invalidRecords.length + (retry?.invalidRecords.length ?? 0);
 }
 
 export function createUploadChannel<Item>(

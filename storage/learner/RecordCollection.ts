@@ -112,9 +112,10 @@ export class RecordCollection<Item>
 
   /**
    * Swaps each record for its replacement in one write, even when the key changes. Skips a record
-   * that has been replaced in the meantime, and drops one whose new key is taken.
+   * that has been replaced in the meantime, and drops one whose new key is taken. Returns the stored
+   * replacements.
    */
-  replace(replacements: [record: Item, replacement: Item][], clockOffsetMs: number): void {
+  replace(replacements: [record: Item, replacement: Item][], clockOffsetMs: number): Item[] {
     const moves = replacements.flatMap(([record, replacement]) => {
       const entry = this.entries.get(this.codec.getKey(record));
       return entry?.record === record
@@ -134,6 +135,9 @@ export class RecordCollection<Item>
       }
     }
     this.saveChunks(moves.map(({ entry }) => entry));
+    return moves
+      .filter(({ entry, replacement }) => entry.record === replacement)
+      .map(({ replacement }) => replacement);
   }
 
   removeWhere(shouldRemove: (record: Item) => boolean): void {

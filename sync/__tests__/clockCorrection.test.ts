@@ -74,3 +74,16 @@ test("a record written before the clock became wrong keeps its time", async () =
   await scheduler.syncNow();
   expect(account.events.list()).toMatchObject([{ at: NOW }]);
 });
+
+test("an event that the server finds in the future is sent again before the pull", async () => {
+  const { server, scheduler } = await reviewWithWrongClock(0);
+  const rejected = [{ index: 0, code: "timestamp_in_future" }];
+  server.routes["POST /events"] = jest
+    .fn(server.routes["POST /events"])
+    .mockReturnValueOnce({ acceptedIds: [], rejected, revision: 0 });
+  server.requests = [];
+
+  await scheduler.syncNow();
+
+  expect(server.requests).toEqual(["POST /events", "POST /events", "PUT /progress", "GET /sync"]);
+});

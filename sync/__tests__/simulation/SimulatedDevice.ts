@@ -36,7 +36,10 @@ export class SimulatedDevice {
   changeClock() {
     this.clockErrorMs = pickRandom(CLOCK_ERRORS_MS, this.random)! * (this.random() < 0.5 ? -1 : 1);
     for (const answer of this.answers) {
-      answer.isTimeRecoverable &&= this.scenario.revisionsByEventId.has(answer.id);
+      // For an unsynced record, a device cannot always tell whether it predates the clock change.
+      answer.isTimeRecoverable &&=
+        this.scenario.revisionsByEventId.has(answer.id) &&
+        !this.store.progress.listUnsynced().some(({ record }) => record.wordId === answer.wordId);
     }
   }
 
