@@ -1,7 +1,7 @@
 import { getUpdateTime } from "../../domain/clock";
 import type { ReviewMode, WordProgress } from "../../domain/learner";
 import { toLocalDate } from "../../domain/localDate";
-import { applyAnswer, type Answer } from "../../domain/scheduling";
+import { applyAnswer, createDuePredicate, type Answer } from "../../domain/scheduling";
 import type { PendingAnswer } from "./deviceValues";
 import type { LearnerStore } from "./LearnerStore";
 
@@ -40,11 +40,13 @@ export function commitPendingAnswer(store: LearnerStore): void {
 
   const previous = store.progress.get(wordId);
   const isAlreadyApplied = previous?.updatedAt === answer.updatedAt;
-  const progress = isAlreadyApplied ? null : calculateProgress(previous, answer);
-  if (progress) {
-    store.progress.put([progress], clockOffsetMs);
-  } else if (!isAlreadyApplied && mode !== "game") {
-    store.practiceTimes.put([{ wordId, at }], null);
+  if (!isAlreadyApplied) {
+    const isDue = createDuePredicate(at);
+    if (previous && !isDue(previous) && mode !== "game") {
+      store.practiceTimes.put([{ wordId, at }], null);
+    }
+    const progress = calculateProgress(previous, answer);
+    store.progress.put(progress ? [progress] : [], clockOffsetMs);
   }
   store.pendingAnswer.set(null);
 }
