@@ -1,7 +1,7 @@
 import { MINUTE_MS } from "./duration";
 
 /** Below the server's limit of 5 minutes, so that latency cannot put a tolerated clock over it. */
-export const CLOCK_TOLERANCE_MS = 4 * MINUTE_MS;
+const CLOCK_TOLERANCE_MS = 4 * MINUTE_MS;
 
 /**
  * Returns the `updatedAt` for a record that replaces `previous`. The change must win its conflict

@@ -124,6 +124,11 @@ export function formatMeanings(word: Pick<Word, "meanings">): string {
   return word.meanings.join("; ");
 }
 
+/** Removes notes in parentheses: "to open (a door)" gives "to open". */
+export function removeMeaningNotes(meaning: string): string {
+  return meaning.replace(/[(（][^)）]*[)）]/g, "").trim();
+}
+
 export function isThemedForestId(value: unknown): value is ThemedForestId {
   return THEMED_FOREST_IDS.some((forestId) => forestId === value);
 }

@@ -13,14 +13,14 @@ const VERIFICATION_CUTOFF_DAYS = 14;
 const MAX_EXTRA_REVIEWS_PER_DAY = 100;
 const PACE_WITHOUT_PLAN: Pace = { daysToExam: null, newPerDay: 0, beyondPlanCount: 0 };
 
-export type DailyWorkInput = {
+type DailyWorkInput = {
   plan: Plan | undefined;
   diagnosis: Diagnosis | undefined;
   /** The personal forest in teaching order. */
   forestWordIds: readonly string[];
   progress: ProgressByWordId;
   verifications: ReadonlyMap<string, Verification>;
-  /** The time of each word's last correct answer that left its progress unchanged. */
+  /** When each word was last reviewed while it was not due. */
   practiceTimes: ReadonlyMap<string, { at: number }>;
   /** False for a word that is not cached or that needs a membership that the learner lacks. */
   isAvailable: (wordId: string) => boolean;

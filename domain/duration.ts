@@ -3,7 +3,7 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-export type RoundedDuration = { unit: "minutes" | "hours" | "days"; count: number };
+type RoundedDuration = { unit: "minutes" | "hours" | "days"; count: number };
 
 /** Rounds `durationMs` to the largest unit that it fills, and to at least one minute. */
 export function roundDuration(durationMs: number): RoundedDuration {

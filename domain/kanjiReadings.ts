@@ -29,3 +29,8 @@ export function formatKunReadings(kunReadings: string[]): string[] {
     ...new Set(kunReadings.map((reading) => reading.replaceAll("-", "").replace(/\.(.+)/, "($1)"))),
   ];
 }
+
+/** Returns the kun readings with their okurigana and without KANJIDIC's marks: "た.べる" gives "たべる". */
+export function listFullKunReadings(kanji: Kanji | undefined): string[] {
+  return kanji?.kunReadings.map((reading) => reading.replace(/[.-]/g, "")) ?? [];
+}

@@ -1,4 +1,5 @@
 // The learner's records. Instants are Unix milliseconds.
+import { COMPANION_IDS, TREE_SPECIES } from "./collectibles";
 import type { ForestId, JlptLevel } from "./content";
 import type { LocalDate } from "./localDate";
 import type { Locale } from "./locale";
@@ -121,8 +122,8 @@ export function createDefaultSettings(uiLocale: Locale): Settings {
     remindersOn: false,
     reminderTime: null,
     hasSeenReminderOffer: false,
-    companionId: "fox",
-    treeSpecies: "persimmon",
+    companionId: COMPANION_IDS[0],
+    treeSpecies: TREE_SPECIES[0],
     updatedAt: 0,
   };
 }

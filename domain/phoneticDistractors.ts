@@ -1,5 +1,6 @@
 import { listReadings, type Word } from "./content";
 import { foldKatakana } from "./japaneseText";
+import { DISTRACTOR_COUNT } from "./question";
 import { shuffleItems, type Random } from "./random";
 import {
   listPhoneticEdits,
@@ -8,7 +9,6 @@ import {
   type ReadingEdit,
 } from "./readingEdits";
 
-const DISTRACTOR_COUNT = 3;
 /** Sequences that no kanji reading has, and that would expose an option as invented. */
 const IMPOSSIBLE_READING_PATTERN =
   /^[んっぱぴぷぺぽ]|[^っん][ぱぴぷぺぽ]|っ(?![かきくけこさしすせそたちつてとぱぴぷぺぽ])|[^きぎしじちにひびぴみり][ゃゅょ]|.[うい][んっ]|ん[んっ]|うう/g;

@@ -3,8 +3,9 @@ import type { ReviewMode } from "./learner";
 import type { Phrase } from "./sentence";
 
 export const OPTION_COUNT = 4;
+export const DISTRACTOR_COUNT = OPTION_COUNT - 1;
 
-export type QuestionType =
+type QuestionType =
   | "meaning"
   | "reading"
   | "typedReading"

@@ -17,7 +17,7 @@ export function shuffleItems<Item>(items: readonly Item[], random: Random): Item
   return [...iterateRandomly(items, random)];
 }
 
-/** Returns up to `count` different ones of `items`. */
+/** Returns up to `count` of `items`, without replacement. */
 export function sampleItems<Item>(items: readonly Item[], count: number, random: Random): Item[] {
   const iterator = iterateRandomly(items, random);
   return Array.from({ length: Math.min(count, items.length) }, (): Item => iterator.next().value);

@@ -15,7 +15,7 @@ export const MIN_CHEST_FRUIT = 5;
 export const MAX_CHEST_FRUIT = 25;
 const SHARD_PROBABILITY = 0.5;
 
-export type Reward = Pick<RewardClaim, "fruit" | "shards">;
+type Reward = Pick<RewardClaim, "fruit" | "shards">;
 
 export type ChestPrize =
   | { kind: "fruit"; fruit: number }

@@ -1,4 +1,4 @@
-import { listForms, type Word } from "./content";
+import { listForms, removeMeaningNotes, type Word } from "./content";
 import { decomposeHangul } from "./hangul";
 import { foldKatakana, foldTypography } from "./japaneseText";
 import type { Locale } from "./locale";
@@ -53,7 +53,7 @@ function createSearchTerm(text: string): string {
 
 /** Reduces "to eat (honorific)" to "eat", so that the bare word is an exact match. */
 function getCoreMeaning(meaning: string, locale: Locale): string {
-  const withoutNotes = meaning.replace(/[(（].*?[)）]/g, "");
+  const withoutNotes = removeMeaningNotes(meaning);
   return locale === "en" ? withoutNotes.replace(/^to /, "") : withoutNotes;
 }
 

@@ -29,6 +29,10 @@ export function joinSegmentText(segments: Segment[]): string {
   return segments.map((segment) => segment.text).join("");
 }
 
+export function joinSegmentReadings(segments: Segment[]): string {
+  return segments.map(({ text, furigana }) => furigana ?? text).join("");
+}
+
 /** Stands in for the target word in a cloze question. */
 export const GAP_TEXT = "（　　）";
 

@@ -3,7 +3,7 @@ import type { ProgressByWordId } from "./learner";
 import { sumBy } from "./math";
 import { listDueWordIds, MAX_STAGE } from "./scheduling";
 
-export const WORDS_PER_TREE = 20;
+const WORDS_PER_TREE = 20;
 
 export type TreeSize = "unstarted" | "sapling" | "young" | "grown" | "evergreen";
 export type Tree = { index: number; wordIds: string[] };

@@ -1,4 +1,11 @@
-import { getSpelling, listForms, listSpellings, type PartOfSpeech, type Word } from "./content";
+import {
+  getSpelling,
+  listForms,
+  listSpellings,
+  removeMeaningNotes,
+  type PartOfSpeech,
+  type Word,
+} from "./content";
 import { foldKatakana } from "./japaneseText";
 import { iterateRandomly, type Random } from "./random";
 
@@ -7,7 +14,7 @@ const CONJUGATING_VERBS: PartOfSpeech[] = ["godan_verb", "ichidan_verb", "irregu
 /** The values by which two words are compared. */
 type WordProfile = { forms: string[]; meanings: string[]; synonyms: string[] };
 
-export type DistractorRequest = {
+type DistractorRequest = {
   target: Word;
   pool: readonly Word[];
   count: number;
@@ -18,10 +25,8 @@ export type DistractorRequest = {
 
 /** Drops qualifiers, so that "to open (a door)" and "open" count as one meaning. */
 function normalizeMeaning(meaning: string): string {
-  return meaning
+  return removeMeaningNotes(meaning)
     .toLowerCase()
-    .replace(/[(（][^)）]*[)）]/g, "")
-    .trim()
     .replace(/^to |的$/g, "");
 }
 
@@ -79,10 +84,10 @@ function listCandidateFilters(
 ): ((word: Word) => boolean)[] {
   const hasSamePartOfSpeech = (word: Word): boolean => word.partsOfSpeech[0] === partsOfSpeech[0];
   const isVerb = hasCommonValue(partsOfSpeech, CONJUGATING_VERBS);
+  const hasAttemptParity = ({ id }: Word): boolean =>
+    id.charCodeAt(id.length - 1) % 2 === attemptIndex % 2;
   return [
-    (word) =>
-      hasSamePartOfSpeech(word) &&
-      (word.id.charCodeAt(word.id.length - 1) + attemptIndex) % 2 === 0,
+    (word) => hasSamePartOfSpeech(word) && hasAttemptParity(word),
     hasSamePartOfSpeech,
     (word) => hasCommonValue(word.partsOfSpeech, partsOfSpeech),
     (word) => hasCommonValue(word.partsOfSpeech, CONJUGATING_VERBS) === isVerb,

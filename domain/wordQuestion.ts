@@ -1,13 +1,18 @@
 import { formatMeanings, getSpelling, listReadings, type Word } from "./content";
 import type { WordProgress } from "./learner";
 import { createPhoneticDistractors } from "./phoneticDistractors";
-import { OPTION_COUNT, type Question, type QuestionOption, type QuestionText } from "./question";
+import {
+  DISTRACTOR_COUNT,
+  type Question,
+  type QuestionOption,
+  type QuestionText,
+} from "./question";
 import { shuffleItems, type Random } from "./random";
 import { listParticleReadings, type KanjiByCharacter } from "./readingEdits";
 import { selectDistractors } from "./wordDistractors";
 
 export const QUESTION_MODES = ["meaning", "reading", "listening"] as const;
-export type QuestionMode = (typeof QUESTION_MODES)[number];
+type QuestionMode = (typeof QUESTION_MODES)[number];
 
 const MIN_TYPED_READING_STAGE = 4;
 
@@ -53,7 +58,7 @@ export function buildWordQuestion(
     const distractors = selectDistractors({
       target: word,
       pool,
-      count: OPTION_COUNT - 1,
+      count: DISTRACTOR_COUNT,
       attemptIndex,
       random,
     });

@@ -5,7 +5,7 @@ import { readBody } from "../api/client";
 import { useLearner } from "../contexts/LearnerContext";
 import { useServices } from "../contexts/ServicesContext";
 import { useSession } from "../contexts/SessionContext";
-import { isVipActive } from "../storage/learner/vip";
+import { isLearnerVip } from "../storage/learner/vip";
 import { eraseLocalData, requestAccountDeletion } from "../sync/accountDeletion";
 import { createUploadChannels } from "../sync/uploadChannels";
 
@@ -72,9 +72,7 @@ export function useAccountDeletion(): AccountAction {
   function getMessage(): string {
     const { store } = learner;
     const message = t("account.deletion.message");
-    return isVipActive(store.serverState.getSnapshot(), store.getTime())
-      ? `${message}\n\n${t("account.deletion.billing")}`
-      : message;
+    return isLearnerVip(store) ? `${message}\n\n${t("account.deletion.billing")}` : message;
   }
 
   return useMutation({

@@ -6,7 +6,7 @@ import { isKanaItem, type StudyItem } from "../domain/studyItem";
 import { selectRoundGroups, type LabelledGroup } from "../domain/themed/groups";
 import { readForestOutline } from "../storage/content/packs";
 import { readStudyMaterial, type StudyMaterial } from "../storage/content/studyMaterial";
-import { isVipActive } from "../storage/learner/vip";
+import { isLearnerVip } from "../storage/learner/vip";
 import { READ_ONCE, useContentQuery } from "./useContentQuery";
 
 /** `groups` are the kanji or readings of a themed forest that introduce the round's words. */
@@ -22,7 +22,7 @@ export function useStudyMaterial(
     ["studyMaterial", wordIds, forestId],
     async (database) => {
       const material = await readStudyMaterial(database, wordIds);
-      const isVip = isVipActive(store.serverState.getSnapshot(), store.getTime());
+      const isVip = isLearnerVip(store);
       const isAllowed = (item: StudyItem): boolean =>
         isVip || isKanaItem(item) || !isThemedForestId(item.forestId);
       const outline = isVip && forestId ? await readForestOutline(database, forestId) : null;

@@ -5,7 +5,7 @@ import type { SqlDatabase } from "../services/sqlDatabase";
 import { isVipPack } from "../storage/content/contentIndex";
 import { listInstalledPacks, type PackId } from "../storage/content/packs";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
-import { isVipActive } from "../storage/learner/vip";
+import { isLearnerVip } from "../storage/learner/vip";
 import { Observable } from "../storage/Observable";
 import { downloadPack } from "./downloadPack";
 
@@ -17,7 +17,7 @@ const FREE_PACK_IDS: PackId[] = [
   ...JLPT_LEVELS.map((level): PackId => `examItems:${level}`),
 ];
 
-export type ContentStatus = "idle" | "downloading" | "failed";
+type ContentStatus = "idle" | "downloading" | "failed";
 
 type Dependencies = {
   api: ApiClient;
@@ -61,7 +61,7 @@ export class ContentUpdater {
     const { database, store } = this.dependencies;
     const installedPacks = await listInstalledPacks(database);
     const serverState = store.serverState.getSnapshot();
-    const isVip = isVipActive(serverState, store.getTime());
+    const isVip = isLearnerVip(store);
     const isOutdated = (packId: PackId): boolean => {
       const version = serverState.contentVersions[packId];
       const pack = installedPacks.find(({ id }) => id === packId);

@@ -6,7 +6,7 @@ import {
   saveDownload,
 } from "../storage/content/downloads";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
-import { isVipActive } from "../storage/learner/vip";
+import { isLearnerVip } from "../storage/learner/vip";
 import { Observable } from "../storage/Observable";
 import {
   downloadForest,
@@ -16,7 +16,7 @@ import {
 } from "./forestDownload";
 
 /** An outdated download was complete, and lacks part of a newer version. */
-export type DownloadState =
+type DownloadState =
   | { status: "downloading"; ratio: number }
   | { status: "interrupted" | "storageFull" | "outdated" | "complete" };
 
@@ -77,7 +77,7 @@ export class ForestDownloader {
   async resumeDownloads(): Promise<void> {
     await this.enqueueTask(async () => {
       const { database, store } = this.dependencies;
-      const isVip = isVipActive(store.serverState.getSnapshot(), store.getTime());
+      const isVip = isLearnerVip(store);
       for (const { forestId, contentKey } of isVip ? await listDownloads(database) : []) {
         const isCurrent =
           contentKey !== null && contentKey === (await readContentKey(database, forestId));

@@ -26,7 +26,7 @@ export class SyncScheduler {
   syncNow(): Promise<void> {
     if (!this.hasQueuedRun) {
       this.hasQueuedRun = true;
-      this.lastRun = this.lastRun.then(() => this.run());
+      this.lastRun = this.lastRun.then(() => this.attemptSync());
     }
     return this.lastRun;
   }
@@ -47,7 +47,7 @@ export class SyncScheduler {
     this.cancelScheduledSync();
   }
 
-  private async run(): Promise<void> {
+  private async attemptSync(): Promise<void> {
     this.hasQueuedRun = false;
     this.cancelScheduledSync();
     if (this.isStopped) {

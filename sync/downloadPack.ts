@@ -14,7 +14,7 @@ import {
 /** About 60 KB on the wire, which a slow connection delivers within the request timeout. */
 const WORDS_PER_PAGE = 500;
 
-export type DownloadContext = { api: ApiClient; database: SqlDatabase; locale: Locale };
+type DownloadContext = { api: ApiClient; database: SqlDatabase; locale: Locale };
 
 /** Continues after the last stored page, and starts again when the level changed in the meantime. */
 async function downloadLevel(
@@ -39,7 +39,7 @@ async function downloadLevel(
   }
 }
 
-async function downloadForest(
+async function downloadForestPack(
   { api, database, locale }: DownloadContext,
   forestId: SharedForestId
 ): Promise<void> {
@@ -74,6 +74,6 @@ export function downloadPack(context: DownloadContext, packId: PackId): Promise<
     return kind === "words" ? downloadLevel(context, name) : downloadExamItems(context, name);
   }
   return name === "beginner" || isThemedForestId(name)
-    ? downloadForest(context, name)
+    ? downloadForestPack(context, name)
     : downloadKanji(context);
 }

@@ -92,7 +92,7 @@ export async function downloadForest(
   const text = [...groups.map(({ label }) => label), ...words.map(({ kanji }) => kanji)].join("");
   const audioUrls = [...new Set(words.flatMap(({ audioUrl }) => audioUrl ?? []))];
   const steps = [
-    ...chunkItems([...new Set(listKanji(text))], MAX_CHARACTERS_PER_REQUEST).map(
+    ...chunkItems(listKanji(text), MAX_CHARACTERS_PER_REQUEST).map(
       (characters) => () => cacheStrokes(api, database, characters)
     ),
     ...chunkItems(audioUrls, RECORDINGS_PER_BATCH).map(

@@ -1,4 +1,5 @@
 import { readBody, type ApiClient } from "../api/client";
+import { chunkItems } from "../domain/chunk";
 import type { SqlDatabase } from "../services/sqlDatabase";
 import { listCharactersWithoutStrokes, saveStrokes } from "../storage/content/kanji";
 
@@ -11,8 +12,8 @@ export async function cacheStrokes(
   characters: string[]
 ): Promise<void> {
   const missingCharacters = await listCharactersWithoutStrokes(database, characters);
-  while (missingCharacters.length > 0) {
-    const query = { characters: missingCharacters.splice(0, MAX_CHARACTERS_PER_REQUEST).join("") };
+  for (const batch of chunkItems(missingCharacters, MAX_CHARACTERS_PER_REQUEST)) {
+    const query = { characters: batch.join("") };
     const { strokes } = await readBody(api.GET("/kanji/strokes", { params: { query } }));
     await saveStrokes(database, strokes);
   }

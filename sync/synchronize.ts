@@ -5,7 +5,7 @@ import { pullChanges } from "./pull";
 import type { UploadChannel } from "./uploadChannel";
 import { createUploadChannels } from "./uploadChannels";
 
-async function uploadChannel(channel: UploadChannel): Promise<number> {
+async function uploadWithClockRetry(channel: UploadChannel): Promise<number> {
   try {
     return await channel.uploadRecords();
   } catch (error) {
@@ -27,7 +27,7 @@ export async function synchronizeStore(
 ): Promise<{ invalidRecordCount: number }> {
   let invalidRecordCount = 0;
   for (const channel of createUploadChannels(store, api)) {
-    invalidRecordCount += await uploadChannel(channel);
+    invalidRecordCount += await uploadWithClockRetry(channel);
   }
   await pullChanges(store, api);
   return { invalidRecordCount };

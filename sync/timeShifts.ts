@@ -4,12 +4,12 @@ import { parseLocalDate, toLocalDate, type LocalDate } from "../domain/localDate
 
 export type TimeShift<Item> = {
   getTime: (record: Item) => number;
-  moveTo: (record: Item, time: number) => Item;
+  shiftRecord: (record: Item, time: number) => Item;
 };
 
 export const updatedAtShift = {
   getTime: (record: { updatedAt: number }): number => record.updatedAt,
-  moveTo: <Item extends { updatedAt: number }>(record: Item, updatedAt: number): Item => ({
+  shiftRecord: <Item extends { updatedAt: number }>(record: Item, updatedAt: number): Item => ({
     ...record,
     updatedAt,
   }),
@@ -17,13 +17,15 @@ export const updatedAtShift = {
 
 export const instantShift = {
   getTime: (record: { at: number }): number => record.at,
-  moveTo: <Item extends { at: number; localDate?: LocalDate }>(record: Item, at: number): Item =>
-    record.localDate ? { ...record, at, localDate: toLocalDate(at) } : { ...record, at },
+  shiftRecord: <Item extends { at: number; localDate?: LocalDate }>(
+    record: Item,
+    at: number
+  ): Item => (record.localDate ? { ...record, at, localDate: toLocalDate(at) } : { ...record, at }),
 };
 
 export const progressShift: TimeShift<WordProgress> = {
   getTime: (record) => record.updatedAt,
-  moveTo(record, updatedAt) {
+  shiftRecord(record, updatedAt) {
     const { dueAt, lastWrongAt, introducedOn } = record;
     const shiftMs = updatedAt - record.updatedAt;
     const moved = { ...record, updatedAt, dueAt: dueAt + shiftMs };

@@ -1,4 +1,5 @@
 import type { BatchResult } from "../api/schema.generated";
+import { chunkItems } from "../domain/chunk";
 import { correctTimestamp } from "../domain/clock";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
 import type { RecordCollection } from "../storage/learner/RecordCollection";
@@ -8,10 +9,10 @@ const MAX_BATCH_SIZE = 500;
 
 export type ChannelDefinition<Item> = {
   collection: RecordCollection<Item>;
-  send: (records: Item[]) => Promise<BatchResult>;
+  sendRequest: (records: Item[]) => Promise<BatchResult>;
   timeShift?: TimeShift<NoInfer<Item>>;
   /** Replaces the default, which marks the records as synced. */
-  acknowledge?: (records: Item[], revision: number) => void;
+  acknowledgeRecords?: (records: Item[], revision: number) => void;
 };
 
 export type UploadChannel = {
@@ -39,7 +40,10 @@ function correctClockOffsets<Item>(
         lastSyncedAt: store.serverState.getSnapshot().lastSyncedAt ?? 0,
         now: store.getTime(),
       });
-      return [record, time === timeShift.getTime(record) ? record : timeShift.moveTo(record, time)];
+      return [
+        record,
+        time === timeShift.getTime(record) ? record : timeShift.shiftRecord(record, time),
+      ];
     });
   collection.replace(correctedRecords, currentOffsetMs);
 }
@@ -48,12 +52,12 @@ function correctClockOffsets<Item>(
 async function sendBatch<Item>(
   {
     collection,
-    send,
-    acknowledge = (settled) => collection.markSynced(settled),
+    sendRequest,
+    acknowledgeRecords = (settled) => collection.markSynced(settled),
   }: ChannelDefinition<Item>,
   records: Item[]
 ): Promise<{ invalidRecords: Item[]; futureRecords: Item[] }> {
-  const { acceptedIds, rejected, revision } = await send(records);
+  const { acceptedIds, rejected, revision } = await sendRequest(records);
   const listRejected = (code: string): Item[] =>
     rejected.flatMap((rejection) =>
       rejection.code === code ? records.slice(rejection.index, rejection.index + 1) : []
@@ -62,7 +66,7 @@ async function sendBatch<Item>(
   // An invalid record is settled too: no retry can succeed, and it must not block the others.
   const invalidRecords = listRejected("invalid_request");
   const acceptedKeys = new Set(acceptedIds);
-  acknowledge(
+  acknowledgeRecords(
     [
       ...records.filter((record) => acceptedKeys.has(collection.codec.getKey(record))),
       ...invalidRecords,
@@ -88,7 +92,7 @@ async function uploadBatch<Item>(
   // precedes the pull, because an earlier upload without a response may have stored these records.
   const replacements = futureRecords.map((record): [Item, Item] => [
     record,
-    timeShift.moveTo(record, store.getTime()),
+    timeShift.shiftRecord(record, store.getTime()),
   ]);
   const movedRecords = collection.replace(replacements, store.clockOffsetMs.getSnapshot());
   const retry = movedRecords.length > 0 ? await sendBatch(definition, movedRecords) : undefined;
@@ -107,12 +111,8 @@ export function createUploadChannel<Item>(
       correctClockOffsets(store, definition);
       const records = collection.listUnsynced().map(({ record }) => record);
       let invalidCount = 0;
-      for (let offset = 0; offset < records.length; offset += MAX_BATCH_SIZE) {
-        invalidCount += await uploadBatch(
-          store,
-          definition,
-          records.slice(offset, offset + MAX_BATCH_SIZE)
-        );
+      for (const batch of chunkItems(records, MAX_BATCH_SIZE)) {
+        invalidCount += await uploadBatch(store, definition, batch);
       }
       return invalidCount;
     },

@@ -12,7 +12,7 @@ function defineSingletonChannel<Item extends { updatedAt: number }>(
   collection: RecordCollection<Item>,
   sendRecord: (record: Item) => Promise<unknown>
 ): ChannelDefinition<Item> {
-  async function send(records: Item[]): Promise<BatchResult> {
+  async function sendRequest(records: Item[]): Promise<BatchResult> {
     try {
       await Promise.all(records.map(sendRecord));
       return { acceptedIds: [SINGLETON_KEY], rejected: [], revision: 0 };
@@ -30,7 +30,7 @@ function defineSingletonChannel<Item extends { updatedAt: number }>(
       throw error;
     }
   }
-  return { collection, send, timeShift: updatedAtShift };
+  return { collection, sendRequest, timeShift: updatedAtShift };
 }
 
 /** In upload order. Settings go last: another device reads them as "onboarding is complete". */
@@ -39,7 +39,7 @@ export function createUploadChannels(store: LearnerStore, api: ApiClient): Uploa
     createUploadChannel(store, {
       collection: store.outbox,
       timeShift: instantShift,
-      send(records) {
+      sendRequest(records) {
         const events = records.map(({ id, wordId, mode, correct, at, localDate }) => ({
           id,
           wordId,
@@ -51,7 +51,7 @@ export function createUploadChannels(store: LearnerStore, api: ApiClient): Uploa
         return readBody(api.POST("/events", { body: { events } }));
       },
       // An event stays until a pull has brought the daily totals that include it.
-      acknowledge: (events, revision) =>
+      acknowledgeRecords: (events, revision) =>
         store.outbox.put(
           events.map((event) => ({ ...event, revision })),
           null
@@ -60,31 +60,31 @@ export function createUploadChannels(store: LearnerStore, api: ApiClient): Uploa
     createUploadChannel(store, {
       collection: store.progress,
       timeShift: progressShift,
-      send: (records) => readBody(api.PUT("/progress", { body: { records } })),
+      sendRequest: (records) => readBody(api.PUT("/progress", { body: { records } })),
     }),
     createUploadChannel(store, {
       collection: store.memberships,
       timeShift: updatedAtShift,
-      send: (records) => readBody(api.PUT("/trees", { body: { records } })),
+      sendRequest: (records) => readBody(api.PUT("/trees", { body: { records } })),
     }),
     createUploadChannel(store, {
       collection: store.verifications,
       timeShift: instantShift,
-      send: (records) => readBody(api.POST("/verifications", { body: { records } })),
+      sendRequest: (records) => readBody(api.POST("/verifications", { body: { records } })),
     }),
     createUploadChannel(store, {
       collection: store.rewardClaims,
       timeShift: instantShift,
-      send: (records) => readBody(api.POST("/rewards", { body: { records } })),
+      sendRequest: (records) => readBody(api.POST("/rewards", { body: { records } })),
     }),
     createUploadChannel(store, {
       collection: store.mockTests,
       timeShift: instantShift,
-      send: (records) => readBody(api.POST("/mock-tests", { body: { records } })),
+      sendRequest: (records) => readBody(api.POST("/mock-tests", { body: { records } })),
     }),
     createUploadChannel(store, {
       collection: store.gameScores,
-      send: (records) => readBody(api.PUT("/game-scores", { body: { records } })),
+      sendRequest: (records) => readBody(api.PUT("/game-scores", { body: { records } })),
     }),
     createUploadChannel(
       store,

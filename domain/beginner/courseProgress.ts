@@ -7,7 +7,7 @@ import type { Activity } from "../studySession";
 import { listItemIds, type CourseUnit } from "./course";
 
 /** The date on which each unit was first completed on this device, by unit id. */
-export type UnitCompletionDates = Record<string, LocalDate>;
+type UnitCompletionDates = Record<string, LocalDate>;
 
 /** A quiz is locked until all its items are started. */
 export type TrackedUnit = CourseUnit & {
@@ -15,7 +15,7 @@ export type TrackedUnit = CourseUnit & {
   completedOn: LocalDate | undefined;
 };
 
-export type CourseDay = {
+type CourseDay = {
   newCount: number;
   reviewCount: number;
   completedCount: number;

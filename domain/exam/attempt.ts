@@ -7,7 +7,7 @@ export const TEST_DURATION_MS = TEST_DURATION_MINUTES * MINUTE_MS;
 export const MAX_ABSENCE_MINUTES = 30;
 
 export const ATTEMPT_STATUSES = ["running", "submitted", "timedOut", "discarded"] as const;
-export type AttemptStatus = (typeof ATTEMPT_STATUSES)[number];
+type AttemptStatus = (typeof ATTEMPT_STATUSES)[number];
 
 export type ItemResponse = { chosenIndex: number | null; isFlagged: boolean };
 export type AttemptItem = TestItem & ItemResponse;

@@ -2,7 +2,7 @@ import type { ProgressByWordId } from "../learner";
 import type { LocalDate } from "../localDate";
 import { groupIntoTrees } from "../tree";
 
-export type ForestSize = { treeCount: number; wordCount: number };
+type ForestSize = { treeCount: number; wordCount: number };
 
 /** Counts the words of a forest that were started by the end of `date`, and the trees with one. */
 export function measureForest(

@@ -1,7 +1,13 @@
 import type { ExamItem, Word } from "../content";
 import { listKanji } from "../japaneseText";
 import { createPhoneticDistractors } from "../phoneticDistractors";
-import { GAP_TEXT, joinSegmentText, listTargetSegments, parseSentence } from "../sentence";
+import {
+  GAP_TEXT,
+  joinSegmentReadings,
+  joinSegmentText,
+  listTargetSegments,
+  parseSentence,
+} from "../sentence";
 import type { QuestionSource } from "../wordQuestion";
 import { createSpellingDistractors, type SpellingSource } from "./spellingDistractors";
 import { isElementaryLevel, type ItemDraft } from "./testItem";
@@ -32,7 +38,7 @@ function findKanjiTarget({ kanji, kana, exampleJa }: Word): InflectedTarget | un
   }
   const segments = listTargetSegments(parseSentence(exampleJa));
   const spelling = joinSegmentText(segments);
-  const reading = segments.map(({ text, furigana }) => furigana ?? text).join("");
+  const reading = joinSegmentReadings(segments);
   const stemLength = kanji.replace(OKURIGANA_PATTERN, "").length;
   const okuriganaLength = kanji.length - stemLength;
   const inflectForm = (form: string): string =>

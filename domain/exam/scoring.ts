@@ -12,7 +12,7 @@ import {
 } from "./attempt";
 import { ITEM_TYPES, type ItemType } from "./testItem";
 
-export type TypeResult = { type: ItemType; correctCount: number; totalCount: number };
+type TypeResult = { type: ItemType; correctCount: number; totalCount: number };
 
 export function isAnsweredCorrectly({ chosenIndex, answerIndex }: AttemptItem): boolean {
   return chosenIndex === answerIndex;

@@ -1,11 +1,11 @@
 import { getSpelling, listSpellings, type Kanji, type Word } from "../content";
 import { foldKatakana, listKanji } from "../japaneseText";
 import { listSameReadingKanji, type KanjiReadingIndex } from "../kanjiDistractors";
-import { OPTION_COUNT } from "../question";
+import { listFullKunReadings } from "../kanjiReadings";
+import { DISTRACTOR_COUNT } from "../question";
 import { pickRandom, shuffleItems } from "../random";
 import type { QuestionSource } from "../wordQuestion";
 
-const DISTRACTOR_COUNT = OPTION_COUNT - 1;
 /** A compound's replacement kanji is one of this many best matches. */
 const SHORTLIST_LENGTH = 3;
 
@@ -16,7 +16,7 @@ export type SpellingSource = QuestionSource & {
 };
 
 function listKunPrefixes(kanji: Kanji | undefined): string[] {
-  return kanji?.kunReadings.map((reading) => reading.replace(/[.-]/g, "").slice(0, 2)) ?? [];
+  return listFullKunReadings(kanji).map((reading) => reading.slice(0, 2));
 }
 
 /**

@@ -1,6 +1,7 @@
 import { getSpelling, listSpellings, type Word } from "../content";
 import { listKanji } from "../japaneseText";
 import { listSameReadingKanji, type KanjiReadingIndex } from "../kanjiDistractors";
+import { listFullKunReadings } from "../kanjiReadings";
 import { shuffleItems } from "../random";
 import type { QuestionSource } from "../wordQuestion";
 import { buildCharacterPuzzle, type TilePuzzle } from "./tilePuzzle";
@@ -25,8 +26,7 @@ function createVariantPredicate(
         homophone.meanings.some((meaning) => word.meanings.includes(meaning))
       );
     }
-    const kunReadings = kanjiByCharacter.get(character)?.kunReadings ?? [];
-    return kunReadings.some((reading) => reading.replace(/[.-]/g, "") === word.kana);
+    return listFullKunReadings(kanjiByCharacter.get(character)).includes(word.kana);
   };
 }
 

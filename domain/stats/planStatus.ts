@@ -1,6 +1,6 @@
 import type { DailyWork } from "../dailyWork";
 
-export type PlanStatus =
+type PlanStatus =
   | { kind: "afterExam" }
   | { kind: "behind"; beyondPlanCount: number }
   | { kind: "backlog"; dueCount: number }

@@ -1,7 +1,7 @@
 import type { Word } from "../content";
-import { OPTION_COUNT, type Question } from "../question";
+import { DISTRACTOR_COUNT, type Question } from "../question";
 import { shuffleItems } from "../random";
-import { listTargetSegments, parseSentence, replaceTarget } from "../sentence";
+import { joinSegmentReadings, listTargetSegments, parseSentence, replaceTarget } from "../sentence";
 import { listDistinctHomophones, selectDistractors } from "../wordDistractors";
 import { createWordOptions, getSpellingText, type QuestionSource } from "../wordQuestion";
 
@@ -14,12 +14,10 @@ export function buildHomophoneQuestion(word: Word, { pool, random }: QuestionSou
   const kanjiWords = pool.filter(({ kanji }) => kanji !== null);
   const distractors = [
     ...shuffleItems(listDistinctHomophones(word, kanjiWords), random),
-    ...selectDistractors({ target: word, pool: kanjiWords, count: OPTION_COUNT - 1, random }),
-  ].slice(0, OPTION_COUNT - 1);
+    ...selectDistractors({ target: word, pool: kanjiWords, count: DISTRACTOR_COUNT, random }),
+  ].slice(0, DISTRACTOR_COUNT);
   const phrases = parseSentence(word.exampleJa);
-  const targetReading = listTargetSegments(phrases)
-    .map(({ text, furigana }) => furigana ?? text)
-    .join("");
+  const targetReading = joinSegmentReadings(listTargetSegments(phrases));
   return {
     wordId: word.id,
     type: "homophone",

@@ -7,7 +7,7 @@ import { ROUND_SIZES, type Activity } from "../studySession";
 
 const NEW_WORDS_PER_DAY = 10;
 
-export type ThemedWork = {
+type ThemedWork = {
   newCount: number;
   reviewCount: number;
   /** Words introduced or reviewed today. */

@@ -5,7 +5,7 @@ import { JSON_LIST } from "./queryJson";
 import { createWordRemovalStatements } from "./wordInstallation";
 
 /** `contentKey` names the content with which the download last completed. It is null until then. */
-export type StoredDownload = { forestId: ThemedForestId; contentKey: string | null };
+type StoredDownload = { forestId: ThemedForestId; contentKey: string | null };
 
 export function listDownloads(database: SqlDatabase): Promise<StoredDownload[]> {
   return database.query("SELECT forest_id AS forestId, content_key AS contentKey FROM downloads");

@@ -12,7 +12,7 @@ export type RecordCodec<Item> = {
 };
 
 /** `clockOffsetMs` is the clock correction that was in force when the record was written. */
-export type UnsyncedRecord<Item> = { record: Item; clockOffsetMs: number };
+type UnsyncedRecord<Item> = { record: Item; clockOffsetMs: number };
 
 /** `clockOffsetMs` is null once the server has the record. */
 type Entry<Item> = { record: Item; clockOffsetMs: number | null; chunkIndex: number };

@@ -34,7 +34,7 @@ export class WriteQueue {
 
   /** Resolves when the queue is empty or a write has failed. */
   flush(): Promise<void> {
-    this.lastDrain = this.lastDrain.then(() => this.drain());
+    this.lastDrain = this.lastDrain.then(() => this.drainWrites());
     return this.lastDrain;
   }
 
@@ -44,7 +44,7 @@ export class WriteQueue {
     return this.flush();
   }
 
-  private async drain(): Promise<void> {
+  private async drainWrites(): Promise<void> {
     try {
       for (let write = this.writes[0]; write; write = this.writes[0]) {
         await (write.json === null
