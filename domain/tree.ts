@@ -5,7 +5,7 @@ import { listDueWordIds, MAX_STAGE } from "./scheduling";
 
 const WORDS_PER_TREE = 20;
 
-export type TreeSize = "unstarted" | "sapling" | "young" | "grown" | "evergreen";
+export type TreeSize = "unstarted" | "sapling" | "young" | "grown" | "mature";
 export type Tree = { index: number; wordIds: string[] };
 
 export type TreeSummary = {
@@ -17,7 +17,7 @@ export type TreeSummary = {
   unstartedWordIds: string[];
 };
 
-const LARGEST_SIZE = { size: "evergreen", startStage: 6.5, endStage: MAX_STAGE } as const;
+const LARGEST_SIZE = { size: "mature", startStage: 6.5, endStage: MAX_STAGE } as const;
 const SMALLER_SIZES = [
   { size: "sapling", startStage: 0, endStage: 2 },
   { size: "young", startStage: 2, endStage: 4 },

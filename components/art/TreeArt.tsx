@@ -23,7 +23,7 @@ const SHADOW_RADII: Record<TreeSize, number> = {
   sapling: 22,
   young: 28,
   grown: 38,
-  evergreen: 42,
+  mature: 42,
 };
 
 type TreeArtProps = { size: TreeSize; species: TreeSpecies; width: number };

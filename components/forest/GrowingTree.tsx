@@ -20,7 +20,7 @@ const SIZE_INDEXES: Record<TreeSize, number> = {
   sapling: 1,
   young: 2,
   grown: 3,
-  evergreen: 4,
+  mature: 4,
 };
 /** The drawing's scale at the start of a size. It reaches 1 at the end, so every review shows. */
 const MIN_SCALE = 0.8;

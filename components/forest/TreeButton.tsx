@@ -17,7 +17,7 @@ const BADGE_TOPS = {
   sapling: "38%",
   young: "22%",
   grown: "8%",
-  evergreen: "2%",
+  mature: "2%",
 } as const satisfies Record<TreeSize, string>;
 
 type TreeButtonProps = {

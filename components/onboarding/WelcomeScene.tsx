@@ -8,7 +8,7 @@ import { LandscapeRow } from "../art/LandscapeRow";
 import { TreeArt } from "../art/TreeArt";
 import { ROW_HEIGHT } from "../forest/ForestRow";
 
-/** One tree at each size, from sapling to evergreen. */
+/** One tree at each size, from sapling to mature. */
 export function WelcomeScene(): ReactElement {
   const colors = useColors();
   const width = useWindowDimensions().width - 2 * Spacing.screen;
@@ -26,7 +26,7 @@ export function WelcomeScene(): ReactElement {
         <TreeArt size="grown" species="persimmon" width={treeWidth} />
       </View>
       <View style={[styles.figure, { right: "1%", bottom: 34 }]}>
-        <TreeArt size="evergreen" species="persimmon" width={treeWidth} />
+        <TreeArt size="mature" species="persimmon" width={treeWidth} />
       </View>
       <View style={[styles.figure, { left: "32%", bottom: 12 }]}>
         <CompanionArt companionId="fox" mood="happy" width={treeWidth * 0.62} />

@@ -9,7 +9,7 @@ import { TreeArt } from "../art/TreeArt";
 /** Back to front. Lengths are fractions of the scene's width. */
 const TREES = [
   { size: "young", left: 0.17, bottom: 0.2, width: 0.24 },
-  { size: "evergreen", left: -0.04, bottom: 0.07, width: 0.36 },
+  { size: "mature", left: -0.04, bottom: 0.07, width: 0.36 },
   { size: "grown", left: 0.7, bottom: 0.11, width: 0.33 },
   { size: "sapling", left: 0.61, bottom: 0.02, width: 0.24 },
 ] as const;

@@ -23,7 +23,7 @@ const MOTIFS: Record<ForestId, Motif> = {
   idioms: { sample: "猫の手", species: "maple", size: "grown" },
   loanwords: { sample: "カフェ", species: "persimmon", size: "grown" },
   homophones: { sample: "橋・箸", species: "ginkgo", size: "grown" },
-  advanced: { sample: "語彙", species: "persimmon", size: "evergreen" },
+  advanced: { sample: "語彙", species: "persimmon", size: "mature" },
 };
 
 type ForestBannerProps = {

@@ -58,7 +58,7 @@ test.each([
   [[4, 0], "young"],
   [[4, 4], "grown"],
   [[6, 6], "grown"],
-  [[6, 7], "evergreen"],
+  [[6, 7], "mature"],
 ])("a tree with the stages %j has the size %s", (stages, expected) => {
   expect(summarizeStages(stages).size).toBe(expected);
 });

@@ -12,7 +12,7 @@ export const CHERRY_DRAWINGS: SpeciesDrawings = {
   sapling: Sapling,
   young: Young,
   grown: Grown,
-  evergreen: Evergreen,
+  mature: Mature,
 };
 
 const COLORS = { bark: "#74503F", shade: "#DC8CA2", canopy: "#EDA9B9", highlight: "#F7C8D1" };
@@ -94,7 +94,7 @@ function Grown(): ReactElement {
   );
 }
 
-function Evergreen(): ReactElement {
+function Mature(): ReactElement {
   return (
     <>
       <Path

@@ -11,7 +11,7 @@ export const GINKGO_DRAWINGS: SpeciesDrawings = {
   sapling: Sapling,
   young: Young,
   grown: Grown,
-  evergreen: Evergreen,
+  mature: Mature,
 };
 
 const COLORS = {
@@ -81,7 +81,7 @@ function Grown(): ReactElement {
   );
 }
 
-function Evergreen(): ReactElement {
+function Mature(): ReactElement {
   return (
     <>
       <Path d="M44 133q9-10 9-48h14q0 38 9 48z" fill={COLORS.bark} />

@@ -11,7 +11,7 @@ export const MAPLE_DRAWINGS: SpeciesDrawings = {
   sapling: Sapling,
   young: Young,
   grown: Grown,
-  evergreen: Evergreen,
+  mature: Mature,
 };
 
 const COLORS = {
@@ -102,7 +102,7 @@ function Grown(): ReactElement {
   );
 }
 
-function Evergreen(): ReactElement {
+function Mature(): ReactElement {
   return (
     <>
       <Path d="M44 133q16-18 10-42q-4-22 2-48h9q-3 26 3 46q5 24 9 44z" fill={COLORS.bark} />

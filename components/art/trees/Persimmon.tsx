@@ -11,7 +11,7 @@ export const PERSIMMON_DRAWINGS: SpeciesDrawings = {
   sapling: Sapling,
   young: Young,
   grown: Grown,
-  evergreen: Evergreen,
+  mature: Mature,
 };
 
 function Sapling(): ReactElement {
@@ -60,7 +60,7 @@ function Grown(): ReactElement {
   );
 }
 
-function Evergreen(): ReactElement {
+function Mature(): ReactElement {
   return (
     <>
       <Path d="M48 133q12-22 6-48q-3-22 4-52h7q-5 30 0 50q7 26 7 50z" fill="#6B4B30" />
