@@ -6,21 +6,24 @@ import { ListRow } from "../components/list-group/ListRow";
 import { ScrollContent } from "../components/screen/ScrollContent";
 import { StackScreen } from "../components/screen/StackScreen";
 import { useLocale } from "../contexts/LocaleContext";
+import { useSession } from "../contexts/SessionContext";
 import { LOCALES, type Locale } from "../domain/locale";
-import { closeScreen } from "../hooks/navigation";
+import { closeScreenWithFallback } from "../hooks/navigation";
 import { LOCALE_NAMES } from "../locales";
 
 export default function LanguageScreen(): ReactElement {
   const { t } = useTranslation();
   const { locale: currentLocale, setSelection } = useLocale();
+  const { session } = useSession();
+  const closePicker = (): void => closeScreenWithFallback(session ? "/" : "/welcome");
 
   function pickLocale(locale: Locale): void {
     setSelection({ locale, isUnsaved: true });
-    closeScreen();
+    closePicker();
   }
 
   return (
-    <StackScreen title={t("settings.language")}>
+    <StackScreen title={t("settings.language")} onBack={closePicker}>
       <ScrollContent>
         <ListGroup>
           {LOCALES.map((locale) => (

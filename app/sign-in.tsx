@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { CodeForm } from "../components/onboarding/CodeForm";
 import { EmailForm } from "../components/onboarding/EmailForm";
 import { StackScreen } from "../components/screen/StackScreen";
+import { closeScreenWithFallback } from "../hooks/navigation";
 
 /** Both forms share one frame, because a new frame does not avoid a keyboard that is already open. */
 export default function SignInScreen(): ReactElement {
@@ -13,7 +14,7 @@ export default function SignInScreen(): ReactElement {
   return (
     <StackScreen
       title={t(isCodeSent ? "onboarding.code.title" : "onboarding.email.title")}
-      onBack={isCodeSent ? showEmailForm : undefined}
+      onBack={isCodeSent ? showEmailForm : () => closeScreenWithFallback("/welcome")}
     >
       {isCodeSent ? (
         <CodeForm email={email} onChangeEmail={showEmailForm} />

@@ -35,13 +35,17 @@ export function openScoreCard(mockTestId: string): void {
   router.navigate({ pathname: "/score-card/[id]", params: { id: mockTestId } });
 }
 
-/** Goes back, or to the forest when a link opened this screen directly. */
-export function closeScreen(): void {
+/** Goes back, or to `fallbackHref` when a link opened this screen directly. */
+export function closeScreenWithFallback(fallbackHref: Href): void {
   if (router.canGoBack()) {
     router.back();
   } else {
-    router.replace("/");
+    router.replace(fallbackHref);
   }
+}
+
+export function closeScreen(): void {
+  closeScreenWithFallback("/");
 }
 
 /** Clears the stack, so that the back button does not lead into a finished flow. */

@@ -34,6 +34,7 @@ export function useStudyMaterial(
         groups: selectRoundGroups(outline?.groups ?? [], material.words),
       };
     },
-    READ_ONCE
+    // A round without items cannot start, so it is read again when a pack is installed.
+    { ...READ_ONCE, staleTime: ({ state }) => (state.data?.items.length ? "static" : Infinity) }
   );
 }

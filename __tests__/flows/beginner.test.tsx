@@ -73,3 +73,28 @@ test.each([
   await navigateTo(path);
   expect(await screen.findByRole("heading", { name: title })).toBeOnTheScreen();
 });
+
+test("a JLPT word that a learner without a plan has started is reviewed with the course", async () => {
+  const wordId = N5_WORDS[0]!.id;
+  const { account } = await launchLearner({
+    plan: null,
+    progress: [createProgress(wordId)],
+    forestWordIds: [wordId],
+  });
+
+  await pressButton("Start today");
+  await answerQuestions(1);
+  await waitForSync();
+
+  expect(account.events.list()).toMatchObject([{ wordId }]);
+});
+
+test("starting a starter word from its detail leaves it out of the personal forest", async () => {
+  const { account } = await launchLearner({ plan: null });
+  await navigateTo(`/word/${words[0]!.id}`);
+
+  await pressButton("Plant this word");
+  await waitForSync();
+
+  expect(account.memberships.list()).toEqual([]);
+});

@@ -23,6 +23,14 @@ async function startDiagnosis(level) {
   return context;
 }
 
+async function missEveryN5Item() {
+  const context = await startDiagnosis("N5");
+  for (let missCount = 0; missCount < 3; missCount += 1) {
+    await pressButton("I don’t know");
+  }
+  return context;
+}
+
 test("a wrong sign-in code is explained", async () => {
   const { device } = await createTestContext();
   await launchApp(device);
@@ -49,11 +57,7 @@ test("an interrupted diagnosis resumes at its next item", async () => {
 });
 
 test("an N5 diagnosis without a correct answer suggests the Beginner Forest", async () => {
-  await startDiagnosis("N5");
-
-  for (let missCount = 0; missCount < 3; missCount += 1) {
-    await pressButton("I don’t know");
-  }
+  await missEveryN5Item();
 
   expect(screen.getByRole("button", { name: "Start with kana" })).toBeOnTheScreen();
 });
@@ -101,4 +105,50 @@ test("skipping the diagnosis of a new level keeps started words and adds that wh
     .map(({ wordId }) => wordId);
   expect(memberIds).toEqual([startedWord, ...readSnapshotWords("N4")].map((word) => word.id));
   expect(screen).toHavePathname("/");
+});
+
+test("the first level choice offers to sign out", async () => {
+  const { device } = await createTestContext();
+  await launchApp(device);
+  await signInByEmail();
+
+  await pressButton("Sign out");
+
+  expect(screen).toHavePathname("/welcome");
+});
+
+test.each([
+  [true, "1 / 60"],
+  [false, "Your starting point"],
+])("answering %s to the retake confirmation shows %s", async (isConfirmed, expectedText) => {
+  const { services } = await missEveryN5Item();
+  jest.mocked(services.dialogs.requestConfirmation).mockResolvedValue(isConfirmed);
+
+  await pressButton("Take it again");
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test("a double tap on Make my plan does not save the default plan", async () => {
+  await missEveryN5Item();
+
+  await pressButton("Make my plan");
+  fireEvent.press(screen.getByRole("button", { name: "Plant my forest" }));
+  await waitForSync();
+
+  expect(screen).toHavePathname("/plan/new");
+});
+
+test("a double tap on Save plan closes one screen", async () => {
+  await launchLearner();
+  await navigateTo("/settings");
+  await navigateTo("/plan/edit");
+  await waitForSync();
+
+  const saveButton = screen.getByRole("button", { name: "Save plan" });
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+  await waitForSync();
+
+  expect(screen).toHavePathname("/settings");
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { FontFamily } from "../../constants/Type";
+import { CATALOGS } from "../../locales";
 import {
   advanceTime,
   createLearnerContext,
@@ -116,23 +117,60 @@ test("a word claimed known starts at stage 5 and leaves today's count of new wor
   expect(screen.getByText("3 new · 0 due")).toBeOnTheScreen();
 });
 
-test("a missed verification question adds the word to the forest", async () => {
-  const { account, device } = await createLearnerContext();
-  account.diagnosis = {
-    id: "diagnosis",
-    level: "N5",
-    knownWordIds: WORD_IDS,
-    unknownWordIds: [],
-    updatedAt: 1,
-  };
-  await launchApp(device);
-  await pressButton("Spot check");
+describe("a verification question", () => {
+  async function startVerification() {
+    const { account, device } = await createLearnerContext();
+    account.diagnosis = {
+      id: "diagnosis",
+      level: "N5",
+      knownWordIds: WORD_IDS,
+      unknownWordIds: [],
+      updatedAt: 1,
+    };
+    await launchApp(device);
+    await pressButton("Spot check");
+    return account;
+  }
 
-  await answerQuestions(1, true);
-  await answerQuestions(1, false);
+  test("adds only a missed word to the forest", async () => {
+    const account = await startVerification();
 
-  await closeAndSync();
-  expect(account.memberships.list()).toMatchObject([{ wordId: WORD_IDS[1] }]);
+    await answerQuestions(1, true);
+    await answerQuestions(1, false);
+    await closeAndSync();
+
+    expect(account.memberships.list()).toMatchObject([{ wordId: WORD_IDS[1] }]);
+  });
+
+  test("keeps its answer when the learner closes the round before Continue", async () => {
+    const account = await startVerification();
+
+    await chooseOption(false);
+    await closeAndSync();
+
+    expect(account.memberships.list()).toMatchObject([{ wordId: WORD_IDS[0] }]);
+  });
+
+  test("stores nothing after Undo", async () => {
+    const account = await startVerification();
+
+    await chooseOption(false);
+    await pressButton("Undo");
+    await closeAndSync();
+
+    expect(account.verifications.list()).toEqual([]);
+  });
+});
+
+test("a round continues in the language that another device has chosen meanwhile", async () => {
+  const { account } = await startReview();
+  await answerQuestions(1);
+
+  account.settings = { ...account.settings, uiLocale: "ko", updatedAt: Date.now() };
+  await waitForSync();
+
+  expect(await screen.findByText(CATALOGS.ko.study.unknown)).toBeOnTheScreen();
+  expect(screen.getByText("2 / 3")).toBeOnTheScreen();
 });
 
 test("a Chinese interface shows a Japanese word in the Japanese font", async () => {

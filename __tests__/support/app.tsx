@@ -48,9 +48,10 @@ export async function createLearnerContext(seed: LearnerSeed = {}) {
   return { ...context, account };
 }
 
-/** Renders the real routes. Call `killApp` before launching again. */
-export async function launchApp(device: TestDevice) {
+/** Renders the real routes at `initialUrl`. Call `killApp` before launching again. */
+export async function launchApp(device: TestDevice, initialUrl = "/") {
   renderRouter("./app", {
+    initialUrl,
     wrapper: ({ children }) => (
       <ServicesProvider value={device.services}>{children}</ServicesProvider>
     ),

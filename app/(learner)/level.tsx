@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Button } from "../../components/button/Button";
 import { Section } from "../../components/card/Section";
 import { ListGroup } from "../../components/list-group/ListGroup";
 import { ListRow } from "../../components/list-group/ListRow";
@@ -13,6 +14,7 @@ import { Text } from "../../components/text/Text";
 import { Tile } from "../../components/tile/Tile";
 import { Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
+import { useSession } from "../../contexts/SessionContext";
 import { JLPT_LEVELS } from "../../domain/content";
 import { useSettings } from "../../hooks/useSettings";
 import { useSnapshot } from "../../hooks/useSnapshot";
@@ -20,7 +22,7 @@ import { useStudyPath } from "../../hooks/useStudyPath";
 
 const TILE_SIZE = 50;
 
-function LevelChoices(): ReactElement {
+function LevelChoices({ footer }: { footer?: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const draft = useSnapshot(useLearner().store.diagnosisDraft);
   const startStudyPath = useStudyPath();
@@ -57,6 +59,7 @@ function LevelChoices(): ReactElement {
           ))}
         </ListGroup>
       </Section>
+      {footer}
     </ScrollContent>
   );
 }
@@ -64,6 +67,7 @@ function LevelChoices(): ReactElement {
 export default function LevelScreen(): ReactElement {
   const { t } = useTranslation();
   const { settings } = useSettings();
+  const { endSession } = useSession();
   const title = t("onboarding.level.title");
   if (settings.studyPath !== null) {
     return (
@@ -80,7 +84,15 @@ export default function LevelScreen(): ReactElement {
         </Text>
       }
     >
-      <LevelChoices />
+      <LevelChoices
+        footer={
+          <Button
+            variant="plain"
+            label={t("account.signOut")}
+            onPress={() => endSession("signOut")}
+          />
+        }
+      />
     </ScreenFrame>
   );
 }

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { findFollowingUnit, planCourseDay } from "../../domain/beginner/courseProgress";
+import { findFollowingUnit } from "../../domain/beginner/courseProgress";
 import { getCourseStudyHref } from "../../hooks/navigation";
 import { useTrackedUnits } from "../../hooks/useBeginnerCourse";
-import { usePlan, useProgress } from "../../hooks/useLearnerData";
-import { useNow } from "../../hooks/useNow";
+import { usePlan } from "../../hooks/useLearnerData";
 import { SummaryActions } from "../study/SummaryActions";
+import { useCourseDay } from "./useCourseDay";
 import { useUnitLinks } from "./useUnitLinks";
 
 /** Offers the step after the unit `unitId`, or after a round of reviews when there is no `unitId`. */
@@ -15,7 +15,7 @@ export function CourseSummaryActions({ unitId }: { unitId?: string }): ReactElem
   const units = useTrackedUnits();
   const plan = usePlan();
   const getUnitLink = useUnitLinks();
-  const day = planCourseDay(units, useProgress(), useNow());
+  const day = useCourseDay(units);
 
   if (!unitId && day.dueItemIds.length > 0) {
     const href = getCourseStudyHref({ kind: "review", wordIds: day.dueItemIds });

@@ -2,11 +2,11 @@ import { router, type Href } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { planCourseDay, type TrackedUnit } from "../../domain/beginner/courseProgress";
+import { type TrackedUnit } from "../../domain/beginner/courseProgress";
 import { getCourseStudyHref } from "../../hooks/navigation";
-import { usePlan, useProgress } from "../../hooks/useLearnerData";
-import { useNow } from "../../hooks/useNow";
+import { usePlan } from "../../hooks/useLearnerData";
 import { TodayCard } from "../forest/TodayCard";
+import { useCourseDay } from "./useCourseDay";
 import { useUnitLinks } from "./useUnitLinks";
 
 /** Its one button leads to due reviews, then to the next unit, and at the end to N5. */
@@ -14,7 +14,7 @@ export function CourseTodayCard({ units }: { units: TrackedUnit[] }): ReactEleme
   const { t } = useTranslation();
   const plan = usePlan();
   const getUnitLink = useUnitLinks();
-  const { dueItemIds, nextUnit, ...counts } = planCourseDay(units, useProgress(), useNow());
+  const { dueItemIds, nextUnit, ...counts } = useCourseDay(units);
   const unitLink = nextUnit && getUnitLink(nextUnit);
 
   function selectNextStep(): { label: string; href: Href } | undefined {

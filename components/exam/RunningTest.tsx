@@ -7,8 +7,8 @@ import type { Attempt } from "../../domain/exam/attempt";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { useAttemptTimerUpdates } from "../../hooks/useMockTests";
 import { cancelAttempt } from "../../storage/learner/mockTests";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ExerciseScreen } from "../screen/ExerciseScreen";
-import { TapShield } from "../screen/TapShield";
 import { Countdown } from "./Countdown";
 import { TestNavigation } from "./TestNavigation";
 import { TestOverview } from "./TestOverview";
@@ -45,7 +45,7 @@ export function RunningTest({ attempt }: { attempt: Attempt }): ReactElement {
       accessory={<Countdown />}
       onClose={() => void confirmQuit()}
     >
-      <TapShield stateKey={showsOverview ? "overview" : String(currentIndex)}>
+      <DoubleTapGuard stateKey={showsOverview ? "overview" : String(currentIndex)}>
         {item ? (
           <>
             <TestQuestion key={currentIndex} item={item} level={level} />
@@ -59,7 +59,7 @@ export function RunningTest({ attempt }: { attempt: Attempt }): ReactElement {
         ) : (
           <TestOverview items={items} onClose={() => setShowsOverview(false)} />
         )}
-      </TapShield>
+      </DoubleTapGuard>
     </ExerciseScreen>
   );
 }

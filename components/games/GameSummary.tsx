@@ -16,10 +16,10 @@ import { Section } from "../card/Section";
 import { Icon } from "../icon/Icon";
 import { ListGroup } from "../list-group/ListGroup";
 import { ProgressRing } from "../progress/ProgressRing";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScreenFrame } from "../screen/ScreenFrame";
 import { ScrollContent } from "../screen/ScrollContent";
-import { TapShield } from "../screen/TapShield";
 import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { WordRow } from "../word/WordRow";
@@ -48,7 +48,7 @@ export function GameSummary({
   const rating = rateScore(score, previousBestScore);
   return (
     <ScreenFrame>
-      <TapShield stateKey="summary">
+      <DoubleTapGuard>
         <ScrollContent>
           <View style={styles.figures}>
             <GameHost gameId={gameId} mood={rating === "low" ? "neutral" : "happy"} width={128} />
@@ -98,7 +98,7 @@ export function GameSummary({
             <Button label={t("games.summary.replay")} onPress={onReplay} />
           </ButtonRow>
         </ScreenFooter>
-      </TapShield>
+      </DoubleTapGuard>
     </ScreenFrame>
   );
 }

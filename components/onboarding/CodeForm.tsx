@@ -66,7 +66,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
           autoFocus
           inputMode="numeric"
           autoComplete="one-time-code"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={signIn.isPending ? undefined : () => void submitForm()}
           style={styles.code}
         />
         <ErrorText message={errorMessage} />

@@ -50,11 +50,24 @@ export function DiagnosisQuiz({ targetLevel, levels }: DiagnosisQuizProps): Reac
     }
   }
 
+  async function confirmRetake(): Promise<void> {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t("onboarding.diagnosis.retakeTitle"),
+      message: t("onboarding.diagnosis.retakeMessage"),
+      confirmLabel: t("onboarding.diagnosis.retake"),
+      cancelLabel: t("common.cancel"),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      saveAnswers([]);
+    }
+  }
+
   if (!item) {
     return (
       <DiagnosisResult
         draft={{ targetLevel, isSkipped: false, answers }}
-        onRetake={() => saveAnswers([])}
+        onRetake={() => void confirmRetake()}
         onContinue={() => openPlan(false)}
       />
     );

@@ -11,10 +11,10 @@ import { Card } from "../card/Card";
 import { ListGroup } from "../list-group/ListGroup";
 import { ListRow } from "../list-group/ListRow";
 import { ProgressRing } from "../progress/ProgressRing";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
 import { StackScreen } from "../screen/StackScreen";
-import { TapShield } from "../screen/TapShield";
 import { Text } from "../text/Text";
 
 type DiagnosisResultProps = { draft: DiagnosisDraft; onRetake: () => void; onContinue: () => void };
@@ -33,7 +33,7 @@ export function DiagnosisResult({
 
   return (
     <StackScreen title={t("onboarding.diagnosis.resultTitle")}>
-      <TapShield stateKey="result">
+      <DoubleTapGuard>
         <ScrollContent>
           <Card style={styles.result}>
             <ProgressRing
@@ -78,7 +78,7 @@ export function DiagnosisResult({
         <ScreenFooter>
           <Button label={t("onboarding.diagnosis.makePlan")} onPress={onContinue} />
         </ScreenFooter>
-      </TapShield>
+      </DoubleTapGuard>
     </StackScreen>
   );
 }

@@ -48,7 +48,7 @@ export function EmailForm({ initialEmail, onCodeSent }: EmailFormProps): ReactEl
           inputMode="email"
           autoComplete="email"
           returnKeyType="send"
-          onSubmitEditing={() => void submitForm()}
+          onSubmitEditing={codeRequest.isPending ? undefined : () => void submitForm()}
         />
         <ErrorText message={errorMessage} />
       </ScrollContent>

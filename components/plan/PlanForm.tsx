@@ -1,6 +1,6 @@
 import { valibotResolver } from "@hookform/resolvers/valibot";
 import type { ReactElement } from "react";
-import { useController, useForm, useWatch } from "react-hook-form";
+import { useController, useForm, useFormState, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { fallback, parse } from "valibot";
 
@@ -26,6 +26,7 @@ import { Section } from "../card/Section";
 import { ChipGroup } from "../form/ChipGroup";
 import { ErrorText } from "../form/ErrorText";
 import { FormField } from "../form/FormField";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
 import { StackScreen } from "../screen/StackScreen";
@@ -70,6 +71,7 @@ export function PlanForm({
     resolver: valibotResolver(createPlanFormSchema(today, savedPlan?.examDate)),
     defaultValues: createDefaultValues(savedPlan, today),
   });
+  const { isSubmitting, isSubmitSuccessful } = useFormState({ control });
   const { field: examDate, fieldState: examDateState } = useController({
     control,
     name: "examDate",
@@ -95,59 +97,65 @@ export function PlanForm({
         </Text>
       }
     >
-      <ScrollContent>
-        <Section title={t("plan.examDate")}>
-          <ExamDateField examDate={examDate.value} today={today} onChange={examDate.onChange} />
-          {examDateState.invalid && (
-            <ErrorText message={t("plan.examDateInvalid", { days: MIN_DAYS_TO_EXAM })} />
-          )}
-          {examDate.value === null && (
-            <FormField
-              control={control}
-              name="newPerDay"
-              inputMode="numeric"
-              label={t("plan.newPerDayLabel")}
-              invalidMessage={t("plan.rangeInvalid", {
-                minimum: MIN_NEW_PER_DAY,
-                maximum: MAX_NEW_PER_DAY,
-              })}
+      <DoubleTapGuard>
+        <ScrollContent>
+          <Section title={t("plan.examDate")}>
+            <ExamDateField examDate={examDate.value} today={today} onChange={examDate.onChange} />
+            {examDateState.invalid && (
+              <ErrorText message={t("plan.examDateInvalid", { days: MIN_DAYS_TO_EXAM })} />
+            )}
+            {examDate.value === null && (
+              <FormField
+                control={control}
+                name="newPerDay"
+                inputMode="numeric"
+                label={t("plan.newPerDayLabel")}
+                invalidMessage={t("plan.rangeInvalid", {
+                  minimum: MIN_NEW_PER_DAY,
+                  maximum: MAX_NEW_PER_DAY,
+                })}
+              />
+            )}
+          </Section>
+          <Section title={t("plan.goal")}>
+            <ChipGroup
+              label={t("plan.goal")}
+              chips={[
+                {
+                  label: t("plan.goalPass", { score: PASS_SCORES[targetLevel] }),
+                  isSelected: goalType.value === "pass",
+                  onPress: () => goalType.onChange("pass"),
+                },
+                {
+                  label: t("plan.goalScore"),
+                  isSelected: goalType.value === "score",
+                  onPress: () => goalType.onChange("score"),
+                },
+              ]}
             />
-          )}
-        </Section>
-        <Section title={t("plan.goal")}>
-          <ChipGroup
-            label={t("plan.goal")}
-            chips={[
-              {
-                label: t("plan.goalPass", { score: PASS_SCORES[targetLevel] }),
-                isSelected: goalType.value === "pass",
-                onPress: () => goalType.onChange("pass"),
-              },
-              {
-                label: t("plan.goalScore"),
-                isSelected: goalType.value === "score",
-                onPress: () => goalType.onChange("score"),
-              },
-            ]}
+            {goalType.value === "score" && (
+              <FormField
+                control={control}
+                name="goalScore"
+                inputMode="numeric"
+                label={t("plan.goalScoreLabel", { maximum: MAX_SCORE })}
+                invalidMessage={t("plan.rangeInvalid", {
+                  minimum: MIN_GOAL_SCORE,
+                  maximum: MAX_SCORE,
+                })}
+              />
+            )}
+          </Section>
+          <WorkloadPreview pace={pace} unstartedCount={unstartedCount} now={now} />
+        </ScrollContent>
+        <ScreenFooter>
+          <Button
+            label={submitLabel}
+            isBusy={isSubmitting || isSubmitSuccessful}
+            onPress={() => void submitForm()}
           />
-          {goalType.value === "score" && (
-            <FormField
-              control={control}
-              name="goalScore"
-              inputMode="numeric"
-              label={t("plan.goalScoreLabel", { maximum: MAX_SCORE })}
-              invalidMessage={t("plan.rangeInvalid", {
-                minimum: MIN_GOAL_SCORE,
-                maximum: MAX_SCORE,
-              })}
-            />
-          )}
-        </Section>
-        <WorkloadPreview pace={pace} unstartedCount={unstartedCount} now={now} />
-      </ScrollContent>
-      <ScreenFooter>
-        <Button label={submitLabel} onPress={() => void submitForm()} />
-      </ScreenFooter>
+        </ScreenFooter>
+      </DoubleTapGuard>
     </StackScreen>
   );
 }

@@ -3,8 +3,8 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { Radius, Spacing } from "../../constants/Layout";
 import { Card } from "../card/Card";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScrollContent } from "../screen/ScrollContent";
-import { TapShield } from "../screen/TapShield";
 
 type QuestionLayoutProps = {
   /** Changes whenever the controls under the learner's thumb do. */
@@ -23,7 +23,7 @@ export function QuestionLayout({
   children,
 }: QuestionLayoutProps): ReactElement {
   return (
-    <TapShield stateKey={stateKey}>
+    <DoubleTapGuard stateKey={stateKey}>
       <ScrollContent
         style={styles.promptArea}
         contentContainerStyle={styles.prompt}
@@ -43,7 +43,7 @@ export function QuestionLayout({
         </ScrollView>
         {actions}
       </Card>
-    </TapShield>
+    </DoubleTapGuard>
   );
 }
 

@@ -21,9 +21,9 @@ import { claimChest } from "../../storage/learner/rewards";
 import { ChestArt } from "../art/ChestArt";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
-import { TapShield } from "../screen/TapShield";
 import { ChestCaption } from "./ChestCaption";
 import { ChestScene, PRIZE_SHOWN } from "./ChestScene";
 import { ShardProgress } from "./ShardProgress";
@@ -88,7 +88,7 @@ export function ChestView({ chest }: { chest: ChestState }): ReactElement {
   const closedChest = <ChestArt size={size} />;
 
   return (
-    <TapShield stateKey={chest.status}>
+    <DoubleTapGuard stateKey={chest.status}>
       <ScrollContent contentContainerStyle={styles.content}>
         <View style={[styles.scene, { height: 2 * size }]}>
           {chest.status === "locked" && closedChest}
@@ -105,7 +105,7 @@ export function ChestView({ chest }: { chest: ChestState }): ReactElement {
           <ChestActions chest={chest} />
         </Animated.View>
       </ScreenFooter>
-    </TapShield>
+    </DoubleTapGuard>
   );
 }
 

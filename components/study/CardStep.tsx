@@ -11,9 +11,9 @@ import { KanaCard } from "../beginner/KanaCard";
 import { NoteList } from "../beginner/Note";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
-import { TapShield } from "../screen/TapShield";
 import { WordCard } from "../word/WordCard";
 
 type CardStepProps = {
@@ -45,7 +45,7 @@ export function CardStep({
     autoplay: settings.autoplayOn,
   };
   return (
-    <TapShield stateKey={item.id}>
+    <DoubleTapGuard stateKey={item.id}>
       <ScrollContent>
         <NoteList noteIds={noteIds} />
         {isKanaItem(item) ? (
@@ -67,6 +67,6 @@ export function CardStep({
           <Button label={t(isNew ? "study.introduce" : "common.continue")} onPress={onContinue} />
         </ButtonRow>
       </ScreenFooter>
-    </TapShield>
+    </DoubleTapGuard>
   );
 }

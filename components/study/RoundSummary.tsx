@@ -10,10 +10,10 @@ import type { ActivityKind, AnswerOutcome } from "../../domain/studySession";
 import { Card } from "../card/Card";
 import { Metrics } from "../card/Metrics";
 import { ProgressRing } from "../progress/ProgressRing";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScreenFrame } from "../screen/ScreenFrame";
 import { ScrollContent } from "../screen/ScrollContent";
-import { TapShield } from "../screen/TapShield";
 import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { OutcomeList } from "./OutcomeList";
@@ -50,7 +50,7 @@ export function RoundSummary({
   const titleKey = kind === "lesson" && words.some(isKanaItem) ? "kanaLesson" : kind;
   return (
     <ScreenFrame>
-      <TapShield stateKey="summary">
+      <DoubleTapGuard>
         <ScrollContent>
           <View style={styles.heading}>
             <Animated.View entering={ZoomIn}>
@@ -93,7 +93,7 @@ export function RoundSummary({
           />
         </ScrollContent>
         <ScreenFooter>{actions}</ScreenFooter>
-      </TapShield>
+      </DoubleTapGuard>
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
@@ -25,12 +25,16 @@ export function VerificationStep({
   const { t } = useTranslation();
   const { store } = useLearner();
   const [question] = useState(() => buildWordQuestion(word, "meaning", source));
-  const [isCorrect, setIsCorrect] = useState(false);
+  const [answer, setAnswer] = useState<{ isCorrect: boolean } | null>(null);
+  const isCorrect = answer?.isCorrect ?? false;
 
-  function handleContinue(): void {
-    recordVerification(store, word.id, isCorrect);
-    onComplete({ wordId: word.id, isCorrect, previousStage: 0, stage: 0 });
-  }
+  // Continue and leaving the screen both unmount the step. Until then the answer can be undone.
+  const commitAnswer = useEffectEvent(() => {
+    if (answer) {
+      recordVerification(store, word.id, answer.isCorrect);
+    }
+  });
+  useEffect(() => () => commitAnswer(), []);
 
   return (
     <GradedQuestion
@@ -41,9 +45,9 @@ export function VerificationStep({
           {t(isCorrect ? "study.verification.known" : "study.verification.added")}
         </Text>
       }
-      onAnswer={(isAnswerCorrect) => setIsCorrect(isAnswerCorrect)}
-      onUndo={() => setIsCorrect(false)}
-      onContinue={handleContinue}
+      onAnswer={(isAnswerCorrect) => setAnswer({ isCorrect: isAnswerCorrect })}
+      onUndo={() => setAnswer(null)}
+      onContinue={() => onComplete({ wordId: word.id, isCorrect, previousStage: 0, stage: 0 })}
     />
   );
 }

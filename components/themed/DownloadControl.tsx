@@ -13,6 +13,7 @@ import { useSnapshot } from "../../hooks/useSnapshot";
 import { Button } from "../button/Button";
 import { Icon } from "../icon/Icon";
 import { ProgressBar } from "../progress/ProgressBar";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { Text } from "../text/Text";
 
 type DownloadControlProps = {
@@ -81,7 +82,7 @@ export function DownloadControl({
         </Text>
         {status === "downloading" && <ProgressBar ratio={ratio} label={statusText} />}
       </View>
-      <View style={styles.actions}>
+      <DoubleTapGuard stateKey={status} style={styles.actions}>
         {isStored && (
           <Button
             variant="plain"
@@ -100,7 +101,7 @@ export function DownloadControl({
             onPress={requestDownload}
           />
         )}
-      </View>
+      </DoubleTapGuard>
     </View>
   );
 }

@@ -13,9 +13,9 @@ import { Section } from "../card/Section";
 import { KanjiCard } from "../kanji/KanjiCard";
 import { ListGroup } from "../list-group/ListGroup";
 import { Instruction } from "../question/QuestionPrompt";
+import { DoubleTapGuard } from "../screen/DoubleTapGuard";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
-import { TapShield } from "../screen/TapShield";
 import { Headword } from "../text/Headword";
 import { WordRow } from "../word/WordRow";
 
@@ -32,7 +32,7 @@ export function GroupStep({
     readWords(database, wordIds)
   );
   return (
-    <TapShield stateKey={label}>
+    <DoubleTapGuard stateKey={label}>
       <ScrollContent>
         {kanji ? (
           <KanjiCard kanji={kanji} />
@@ -53,7 +53,7 @@ export function GroupStep({
       <ScreenFooter>
         <Button label={t("common.continue")} onPress={onContinue} />
       </ScreenFooter>
-    </TapShield>
+    </DoubleTapGuard>
   );
 }
 

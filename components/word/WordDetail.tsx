@@ -30,7 +30,10 @@ export function WordDetail({ word }: { word: Word }): ReactElement {
   const isDue = record !== undefined && createDuePredicate(now)(record);
 
   function startLesson(): void {
-    addWordsToForest(store, [word.id]);
+    // A starter or themed word already has a tree in its own forest.
+    if (word.forestId === "personal") {
+      addWordsToForest(store, [word.id]);
+    }
     router.navigate(getStudyHref({ kind: "lesson", wordIds: [word.id] }));
   }
 

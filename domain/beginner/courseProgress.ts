@@ -15,7 +15,7 @@ export type TrackedUnit = CourseUnit & {
   completedOn: LocalDate | undefined;
 };
 
-type CourseDay = {
+export type CourseDay = {
   newCount: number;
   reviewCount: number;
   completedCount: number;
@@ -86,15 +86,20 @@ export function createUnitActivity(unit: CourseUnit, progress: ProgressByWordId)
   return { kind: unit.kind, wordIds, drill: unit.drill };
 }
 
-/** A day's work is the due reviews and the course up to its next quiz, that quiz included. */
+/**
+ * A day's work is the due reviews and the course up to its next quiz, that quiz included.
+ * `otherWordIds` are words outside the course that are reviewed with it.
+ */
 export function planCourseDay(
   units: readonly TrackedUnit[],
   progress: ProgressByWordId,
-  now: number
+  now: number,
+  otherWordIds: readonly string[] = []
 ): CourseDay {
   const today = toLocalDate(now);
   const startOfToday = startOfDay(now).getTime();
-  const records = listItemIds(units).flatMap((itemId) => progress.get(itemId) ?? []);
+  const itemIds = [...listItemIds(units), ...otherWordIds];
+  const records = itemIds.flatMap((itemId) => progress.get(itemId) ?? []);
   const dueItemIds = listDueWordIds(records, now);
 
   const pendingUnits = units.filter((unit) => unit.status !== "complete");

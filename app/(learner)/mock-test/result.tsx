@@ -8,9 +8,9 @@ import { ScoreSummary } from "../../../components/exam/ScoreSummary";
 import { TypeBreakdown } from "../../../components/exam/TypeBreakdown";
 import { ListGroup } from "../../../components/list-group/ListGroup";
 import { ListRow } from "../../../components/list-group/ListRow";
+import { DoubleTapGuard } from "../../../components/screen/DoubleTapGuard";
 import { ScrollContent } from "../../../components/screen/ScrollContent";
 import { StackScreen } from "../../../components/screen/StackScreen";
-import { TapShield } from "../../../components/screen/TapShield";
 import { useLearner } from "../../../contexts/LearnerContext";
 import { listMissedWordIds } from "../../../domain/exam/scoring";
 import { useSnapshot } from "../../../hooks/useSnapshot";
@@ -28,7 +28,7 @@ export default function TestResultScreen(): ReactElement {
   }
   return (
     <StackScreen title={t("exam.levelTitle", { level: attempt.level })}>
-      <TapShield stateKey={attempt.id}>
+      <DoubleTapGuard stateKey={attempt.id}>
         <ScrollContent>
           <ScoreSummary attempt={attempt} mockTest={mockTest} />
           <ListGroup>
@@ -41,7 +41,7 @@ export default function TestResultScreen(): ReactElement {
           <AnswerReview items={attempt.items} />
         </ScrollContent>
         <MissedWordActions wordIds={listMissedWordIds(attempt.items)} />
-      </TapShield>
+      </DoubleTapGuard>
     </StackScreen>
   );
 }
