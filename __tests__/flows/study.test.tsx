@@ -32,11 +32,14 @@ async function closeAndSync() {
   await waitForSync();
 }
 
-describe("a double tap", () => {
+describe("a second tap after 80 ms", () => {
+  // The first press takes 6 ms to settle.
+  const REMAINING_DELAY_MS = 74;
+
   test("on an option records one event and does not press the button that appears under it", async () => {
     const { account } = await startReview();
     await chooseOption(true);
-    await advanceTime(70);
+    await advanceTime(REMAINING_DELAY_MS);
 
     fireEvent.press(screen.getAllByTestId("answer-option")[0]);
     fireEvent.press(screen.getByRole("button", { name: "Continue" }));
@@ -49,7 +52,7 @@ describe("a double tap", () => {
   test("on Continue does not answer the next question", async () => {
     const { account } = await startReview();
     await answerQuestions(1);
-    await advanceTime(70);
+    await advanceTime(REMAINING_DELAY_MS);
 
     fireEvent.press(await findOption(true));
 
@@ -89,19 +92,33 @@ test("a wrong answer shows the word's card", async () => {
   expect(screen.getByText(SCHOOL.exampleTranslation)).toBeOnTheScreen();
 });
 
-test("invalid typed input is asked again without a penalty", async () => {
-  const { account } = await startReview(
-    [createProgress(SCHOOL.id, { stage: 4, correctCount: 4 })],
-    { typedReadingsOn: true }
-  );
+describe("a typed reading", () => {
+  const getField = () => screen.getByLabelText("Answer in kana or romaji");
+  const startTypedReview = () =>
+    startReview([createProgress(SCHOOL.id, { stage: 4, correctCount: 4 })], {
+      typedReadingsOn: true,
+    });
 
-  for (const input of ["gakk", "gakkou"]) {
-    fireEvent.changeText(screen.getByLabelText("Answer in kana or romaji"), input);
-    await pressButton("Check");
-  }
+  test.each(["", "gakk"])("of %j is asked again without a penalty", async (invalidInput) => {
+    const { account } = await startTypedReview();
 
-  await closeAndSync();
-  expect(account.events.list()).toMatchObject([{ mode: "reading", correct: true }]);
+    for (const input of [invalidInput, "gakkou"]) {
+      fireEvent.changeText(getField(), input);
+      await pressButton("Check");
+    }
+
+    await closeAndSync();
+    expect(account.events.list()).toMatchObject([{ mode: "reading", correct: true }]);
+  });
+
+  test("keeps exactly what an IME sends", async () => {
+    await startTypedReview();
+
+    for (const text of ["が", "がｋ", "がっこう", "学校"]) {
+      fireEvent.changeText(getField(), text);
+      expect(getField()).toHaveDisplayValue(text);
+    }
+  });
 });
 
 test("a word claimed known starts at stage 5 and leaves today's count of new words open", async () => {
