@@ -39,3 +39,5 @@ const dark: Palette = {
 };
 
 export const Colors = { light, dark };
+
+export const Opacity = { pressed: 0.65, disabled: 0.45 };

@@ -14,3 +14,8 @@ export const MIN_TOUCH_SIZE = 44;
 
 /** The space that a floating tab bar covers above the bottom safe area. */
 export const TAB_BAR_HEIGHT = 84;
+
+/** The minimum height of a button or a text field. */
+export const CONTROL_HEIGHT = 52;
+
+export const RESULT_RING_SIZE = 132;

@@ -139,3 +139,7 @@ export function selectNextActivity(work: DailyWork): DailyActivity | undefined {
   ];
   return activities.find((activity) => activity.wordIds.length > 0);
 }
+
+export function isRequiredActivity({ part }: DailyActivity): boolean {
+  return part === "reviews" || part === "newWords";
+}

@@ -92,3 +92,10 @@ export function classifyLevelAsUnknown(
     unknownWordIds: levels.find(({ level }) => level === targetLevel)?.wordIds ?? [],
   };
 }
+
+export function shouldSuggestBeginnerPath(
+  targetLevel: JlptLevel,
+  answers: DiagnosisAnswer[]
+): boolean {
+  return targetLevel === "N5" && !answers.some((answer) => answer.isCorrect);
+}

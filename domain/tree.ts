@@ -45,3 +45,8 @@ export function summarizeTree(
     unstartedWordIds: wordIds.filter((wordId) => !progress.has(wordId)),
   };
 }
+
+/** A tree's review takes its due words, or practices its started words when none is due. */
+export function listTreeReviewWordIds({ dueWordIds, startedWordIds }: TreeSummary): string[] {
+  return dueWordIds.length > 0 ? dueWordIds : startedWordIds;
+}

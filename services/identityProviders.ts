@@ -2,7 +2,7 @@ import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { AppleAuthenticationScope, signInAsync } from "expo-apple-authentication";
 import { Platform } from "react-native";
 
-export type IdentityCredential =
+type IdentityCredential =
   | {
       provider: "apple";
       identityToken: string;

@@ -1,7 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-export type DailyReminder = { hour: number; minute: number; title: string; body: string };
+type DailyReminder = { hour: number; minute: number; title: string; body: string };
 
 export type Reminders = {
   hasPermission: () => Promise<boolean>;

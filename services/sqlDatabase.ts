@@ -19,7 +19,7 @@ function runExclusively<Result>(operation: () => Promise<Result>): Promise<Resul
 }
 
 /**
- * On Android all handles of a file share one native connection, which closes as soon as any of them
+ * On Android all handles of a file share one native connection, which closes when one of them
  * is garbage-collected. So there is one handle, and it outlives sign-out.
  */
 let sharedHandle: SQLiteDatabase | undefined;

@@ -8,7 +8,7 @@ export async function readPrompt(): Promise<string> {
   return (await screen.findByTestId("question-prompt")).props.children;
 }
 
-export function readOptions(): string[] {
+function readOptions(): string[] {
   return screen
     .getAllByTestId("answer-option")
     .map((option) => within(option).getAllByText(/./)[0]!.props.children);

@@ -6,7 +6,7 @@ import { VIEW_BOX_HEIGHT, listTrailCurves } from "./landscapes/geometry";
 import { Ground } from "./landscapes/Ground";
 import { GroundDetails } from "./landscapes/GroundDetails";
 import { SCENES } from "./landscapes/scenes";
-import { useLandscapePalette } from "./useLandscape";
+import { useLandscapePalette } from "./useLandscapePalette";
 
 type LandscapeRowProps = {
   forestId: ForestId;

@@ -12,18 +12,16 @@ import { useProgress } from "../../hooks/useLearnerData";
 import { Touchable } from "../button/Touchable";
 import { Section } from "../card/Section";
 import { ChipGroup } from "../form/ChipGroup";
-import { StageIndicator } from "../progress/StageIndicator";
+import { formatStage, StageIndicator } from "../progress/StageIndicator";
 import { ScrollContent } from "../screen/ScrollContent";
 import { KanaTile } from "./KanaTile";
 
 function ChartTile({ item, stage }: { item: KanaItem; stage: number }): ReactElement {
   const { t } = useTranslation();
-  const stageLabel =
-    stage === 0 ? t("common.unstarted") : t("common.stage", { stage, maxStage: MAX_STAGE });
   const startedState = stage === MAX_STAGE ? "placed" : "available";
   return (
     <Touchable
-      aria-label={`${item.char}, ${item.romaji}, ${stageLabel}`}
+      aria-label={`${item.char}, ${item.romaji}, ${formatStage(stage, t)}`}
       onPress={() => openKanaCard(item.id)}
     >
       <KanaTile item={item} state={stage === 0 ? "empty" : startedState} textSize={26}>

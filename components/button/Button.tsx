@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
-import type { ColorName } from "../../constants/Colors";
-import { MIN_TOUCH_SIZE, Radius, Spacing } from "../../constants/Layout";
+import { Opacity, type ColorName } from "../../constants/Colors";
+import { CONTROL_HEIGHT, MIN_TOUCH_SIZE, Radius, Spacing } from "../../constants/Layout";
 import { useColors } from "../../hooks/useColors";
 import { Text } from "../text/Text";
 import { Touchable } from "./Touchable";
@@ -65,7 +65,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
@@ -75,6 +75,6 @@ const styles = StyleSheet.create({
     borderRadius: Radius.pill,
   },
   plain: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: Spacing.small },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: Opacity.disabled },
   label: { flexShrink: 1 },
 });

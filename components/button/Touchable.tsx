@@ -7,6 +7,8 @@ import {
   type ViewStyle,
 } from "react-native";
 
+import { Opacity } from "../../constants/Colors";
+
 type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
 
 /** A Pressable with the button role and a pressed state. */
@@ -16,4 +18,4 @@ export function Touchable({ style, role = "button", ...props }: TouchableProps):
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.65 } });
+const styles = StyleSheet.create({ pressed: { opacity: Opacity.pressed } });

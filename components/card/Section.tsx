@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Spacing } from "../../constants/Layout";
 import { Text } from "../text/Text";
 
-type SectionProps = { title: string; note?: string; children: ReactNode };
+type SectionProps = { title: string; note?: string; children?: ReactNode };
 
 export function Section({ title, note, children }: SectionProps): ReactElement {
   return (

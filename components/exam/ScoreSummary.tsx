@@ -1,9 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import Animated, { ZoomIn } from "react-native-reanimated";
 
-import { Spacing } from "../../constants/Layout";
 import { formatMinutesAndSeconds, SECOND_MS } from "../../domain/duration";
 import type { Attempt } from "../../domain/exam/attempt";
 import { getGoalScore, hasReachedGoal, isAnsweredCorrectly } from "../../domain/exam/scoring";
@@ -15,7 +12,7 @@ import { CompanionArt } from "../art/CompanionArt";
 import { Button } from "../button/Button";
 import { Card } from "../card/Card";
 import { Metrics } from "../card/Metrics";
-import { ProgressRing } from "../progress/ProgressRing";
+import { ResultHeader } from "../progress/ResultHeader";
 import { Text } from "../text/Text";
 
 type ScoreSummaryProps = { attempt: Attempt; mockTest: MockTest };
@@ -34,37 +31,29 @@ export function ScoreSummary({
   const correctCount = items.filter(isAnsweredCorrectly).length;
   return (
     <>
-      <Animated.View entering={ZoomIn} style={styles.figures}>
-        <CompanionArt
-          companionId={companionId}
-          mood={isGoalReached ? "happy" : "neutral"}
-          width={108}
-        />
-        <ProgressRing
-          ratio={score / max}
-          size={132}
-          text={String(score)}
-          label={t("exam.scoreLabel")}
-        />
-      </Animated.View>
-      <View>
-        <Text variant="sectionHeader" color="foregroundMuted" isCentered>
-          {t("exam.scoreLabel")}
-        </Text>
-        <Text role="heading" variant="largeTitle" isCentered>
-          {isGoalReached
+      <ResultHeader
+        art={
+          <CompanionArt
+            companionId={companionId}
+            mood={isGoalReached ? "happy" : "neutral"}
+            width={108}
+          />
+        }
+        ring={{ ratio: score / max, text: String(score), label: t("exam.scoreLabel") }}
+        caption={t("exam.scoreLabel")}
+        title={
+          isGoalReached
             ? t("exam.goalReached")
-            : t("exam.result.pointsToGoal", { count: goalScore - score })}
-        </Text>
-        <Text color="foregroundMuted" isCentered>
-          {t("exam.result.points", { score, max })}
-        </Text>
+            : t("exam.result.pointsToGoal", { count: goalScore - score })
+        }
+        message={t("exam.result.points", { score, max })}
+      >
         {status === "timedOut" && (
           <Text variant="footnote" color="accent" isCentered>
             {t("exam.result.timedOut")}
           </Text>
         )}
-      </View>
+      </ResultHeader>
       <Card>
         <Metrics
           metrics={[
@@ -86,12 +75,3 @@ export function ScoreSummary({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  figures: {
-    flexDirection: "row",
-    alignItems: "center",
-    justifyContent: "center",
-    gap: Spacing.large,
-  },
-});

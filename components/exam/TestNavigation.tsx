@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View, type PressableProps } from "react-native";
 
+import { Opacity } from "../../constants/Colors";
 import { Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
 import type { AttemptItem } from "../../domain/exam/attempt";
@@ -88,6 +89,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     borderRadius: Radius.pill,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: Opacity.disabled },
   forward: { flex: 1, paddingHorizontal: Spacing.small },
 });

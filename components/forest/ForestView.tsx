@@ -9,7 +9,7 @@ import { groupIntoTrees } from "../../domain/tree";
 import { useAppearance } from "../../hooks/useAppearance";
 import { useProgress } from "../../hooks/useLearnerData";
 import { useNow } from "../../hooks/useNow";
-import { useGroundColor } from "../art/useLandscape";
+import { useLandscapePalette } from "../art/useLandscapePalette";
 import { ForestRow, getTreeRowIndex, ROW_HEIGHT, type ForestScene } from "./ForestRow";
 import { TreePanel } from "./TreePanel";
 
@@ -34,7 +34,7 @@ export function ForestView({
   const { treeSpecies } = useAppearance();
   const progress = useProgress();
   const now = useNow();
-  const overscrollColor = useGroundColor(forestId);
+  const overscrollColor = useLandscapePalette(forestId).ground;
   const listRef = useRef<LegendListRef>(null);
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
 

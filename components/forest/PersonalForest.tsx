@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { selectNextActivity } from "../../domain/dailyWork";
+import { isRequiredActivity, selectNextActivity } from "../../domain/dailyWork";
 import type { Plan } from "../../domain/learner";
 import { getDailyStudyHref } from "../../hooks/navigation";
 import { useDailyWork } from "../../hooks/useDailyWork";
@@ -36,7 +36,6 @@ function DailyPlan({ plan }: { plan: Plan }): ReactElement {
   const work = useDailyWork();
   const { daysToExam, beyondPlanCount } = work.pace;
   const activity = selectNextActivity(work);
-  const isRequired = activity?.part === "reviews" || activity?.part === "newWords";
 
   function getCountdown(): string {
     if (daysToExam === null || daysToExam < 0) {
@@ -56,7 +55,9 @@ function DailyPlan({ plan }: { plan: Plan }): ReactElement {
         detail={getCountdown()}
         action={
           activity && {
-            label: isRequired ? t("forest.today.start") : t(`forest.today.parts.${activity.part}`),
+            label: isRequiredActivity(activity)
+              ? t("forest.today.start")
+              : t(`forest.today.parts.${activity.part}`),
             onPress: () => router.navigate(getDailyStudyHref(activity)),
           }
         }

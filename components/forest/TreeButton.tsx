@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Ellipse, Svg } from "react-native-svg";
 
-import { Radius } from "../../constants/Layout";
+import { Radius, Spacing } from "../../constants/Layout";
 import type { TreeSpecies } from "../../domain/collectibles";
 import type { TreeSize, TreeSummary } from "../../domain/tree";
 import { useColors } from "../../hooks/useColors";
@@ -90,12 +90,12 @@ const styles = StyleSheet.create({
   selection: { position: "absolute", bottom: -6 },
   badge: {
     position: "absolute",
-    right: 4,
+    right: Spacing.tiny,
     flexDirection: "row",
     alignItems: "center",
     gap: 1,
     paddingLeft: 6,
-    paddingRight: 8,
+    paddingRight: Spacing.small,
     borderRadius: Radius.pill,
   },
   badgeText: { fontSize: 14, lineHeight: 24 },

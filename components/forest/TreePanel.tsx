@@ -7,7 +7,7 @@ import { Spacing } from "../../constants/Layout";
 import { isWordId, parseThemedForestId, type ForestId, type WordGroup } from "../../domain/content";
 import type { ProgressByWordId } from "../../domain/learner";
 import type { ActivityKind } from "../../domain/studySession";
-import { summarizeTree, type Tree } from "../../domain/tree";
+import { listTreeReviewWordIds, summarizeTree, type Tree } from "../../domain/tree";
 import { getStudyHref } from "../../hooks/navigation";
 import { Button } from "../button/Button";
 import { FocusedHeading } from "../text/FocusedHeading";
@@ -38,7 +38,8 @@ export function TreePanel({
   onClose,
 }: TreePanelProps): ReactElement {
   const { t } = useTranslation();
-  const { size, dueWordIds, startedWordIds, unstartedWordIds } = summarizeTree(tree, progress, now);
+  const summary = summarizeTree(tree, progress, now);
+  const { size, dueWordIds, unstartedWordIds } = summary;
   const title = useTreeTitle(tree.index, size);
   const wordCount = tree.wordIds.filter(isWordId).length;
   const kanaCount = tree.wordIds.length - wordCount;
@@ -53,8 +54,7 @@ export function TreePanel({
   };
   const reviewAction = {
     label: t("forest.tree.review"),
-    onPress: () =>
-      startActivity(forestId, "review", dueWordIds.length > 0 ? dueWordIds : startedWordIds),
+    onPress: () => startActivity(forestId, "review", listTreeReviewWordIds(summary)),
   };
 
   const header = (

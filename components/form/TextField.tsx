@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
-import { Radius, Spacing } from "../../constants/Layout";
+import { CONTROL_HEIGHT, Radius, Spacing } from "../../constants/Layout";
 import { useColors } from "../../hooks/useColors";
 import { Text, useTextStyle } from "../text/Text";
 import { ErrorText } from "./ErrorText";
@@ -11,7 +11,7 @@ type TextFieldProps = TextInputProps & { label: string; error?: string };
 /** A text input in the app's style, without a visible label. */
 export function BaseTextInput({ style, ...props }: TextInputProps): ReactElement {
   const colors = useColors();
-  // A line height would push the text off centre on iOS.
+  // A line height would push the text off center on iOS.
   const { fontFamily, fontSize } = useTextStyle("body");
   return (
     <TextInput
@@ -50,7 +50,7 @@ export function TextField({ label, error, style, ...props }: TextFieldProps): Re
 const styles = StyleSheet.create({
   field: { gap: Spacing.tiny },
   input: {
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     borderWidth: 1.5,
     borderRadius: Radius.field,
     paddingHorizontal: Spacing.large,

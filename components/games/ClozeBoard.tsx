@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { formatMeanings, getSpelling } from "../../domain/content";
 import type { ClozeOption } from "../../domain/games/sentenceItems";
 import { GAP_TEXT, joinSegmentText, parseSentence, replaceTarget } from "../../domain/sentence";
-import { Button } from "../button/Button";
 import { Card } from "../card/Card";
 import { AnswerOption, getGradedState } from "../question/AnswerOption";
+import { UnknownAnswerButton } from "../question/QuestionActions";
 import { ExampleCard } from "../word/ExampleCard";
 import { Sentence } from "../word/Sentence";
 import { GameLayout, type GameTurn } from "./GameLayout";
@@ -48,9 +48,7 @@ export function ClozeBoard({ options, turn }: ClozeBoardProps): ReactElement {
           </Card>
         )
       }
-      actions={
-        <Button variant="plain" label={t("study.unknown")} onPress={() => chooseOption(null)} />
-      }
+      actions={<UnknownAnswerButton onPress={() => chooseOption(null)} />}
     >
       {visibleOptions.map((option) => (
         <AnswerOption

@@ -7,6 +7,7 @@ import { formatMeanings } from "../../domain/content";
 import type { DictationAnswer } from "../../domain/games/dictation";
 import { Button } from "../button/Button";
 import { AnswerOption, getGradedState } from "../question/AnswerOption";
+import { UnknownAnswerButton } from "../question/QuestionActions";
 import { TypedAnswerForm } from "../question/TypedAnswerForm";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
@@ -54,13 +55,7 @@ export function DictationBoard({ acceptedForms, turn }: DictationBoardProps): Re
       instruction={showsText ? t("study.prompts.typedReading") : undefined}
       prompt={prompt}
 
-      actions={
-        <Button
-          variant="plain"
-          label={t("study.unknown")}
-          onPress={() => submitAnswer({ text: "", isCorrect: false })}
-        />
-      }
+      actions={<UnknownAnswerButton onPress={() => submitAnswer({ text: "", isCorrect: false })} />}
     >
       {answer ? (
         <>

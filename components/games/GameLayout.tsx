@@ -7,8 +7,7 @@ import type { Word } from "../../domain/content";
 import { canChangeProgress } from "../../domain/games/round";
 import type { GameId, ReviewMode } from "../../domain/learner";
 import type { RecordedAnswer } from "../../storage/learner/answers";
-import { Button } from "../button/Button";
-import { ButtonRow } from "../button/ButtonRow";
+import { GradedActions } from "../question/QuestionActions";
 import { QuestionLayout } from "../question/QuestionLayout";
 import { ScheduleNote } from "../question/ScheduleNote";
 import { HostPrompt } from "./HostPrompt";
@@ -33,7 +32,7 @@ type GameLayoutProps = {
   instruction?: string;
   /** In the host's speech bubble, below `instruction`. */
   prompt?: ReactNode;
-  /** Between the host and the answer card. Without it the host is centred. */
+  /** Between the host and the answer card. Without it the host is centered. */
   playArea?: ReactNode;
   /** Undo and Continue replace them once the item is graded. */
   actions: ReactNode;
@@ -51,13 +50,11 @@ export function GameLayout({
   const { t } = useTranslation();
   const { gameId, answer } = turn;
   const gradedActions = answer && (
-    <>
-      {canChangeProgress(gameId) && <ScheduleNote answer={answer} />}
-      <ButtonRow>
-        <Button variant="secondary" label={t("study.undo")} onPress={turn.onUndo} />
-        <Button label={t("common.continue")} onPress={turn.onContinue} />
-      </ButtonRow>
-    </>
+    <GradedActions
+      note={canChangeProgress(gameId) && <ScheduleNote answer={answer} />}
+      onUndo={turn.onUndo}
+      onContinue={turn.onContinue}
+    />
   );
   return (
     <QuestionLayout

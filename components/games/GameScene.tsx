@@ -7,7 +7,7 @@ import type { GameId } from "../../domain/learner";
 import { HandArt } from "../art/HandArt";
 import { LandscapeRow } from "../art/LandscapeRow";
 import { VIEW_BOX_HEIGHT } from "../art/landscapes/geometry";
-import { useLandscapePalette } from "../art/useLandscape";
+import { useLandscapePalette } from "../art/useLandscapePalette";
 import { Icon } from "../icon/Icon";
 import { Tile } from "../tile/Tile";
 import { GameHost } from "./GameHost";

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
 import { formatMeanings, type Word } from "../../domain/content";
 import { getHandShape, resolveThrow } from "../../domain/games/rockPaperScissors";
 import type { Question, QuestionOption } from "../../domain/question";
 import { HandArt } from "../art/HandArt";
-import { Button } from "../button/Button";
 import { AnswerOptions } from "../question/AnswerOptions";
+import { UnknownAnswerButton } from "../question/QuestionActions";
 import { GameLayout, type GameTurn } from "./GameLayout";
 import { PromptText } from "./HostPrompt";
 import { ThrowScoreboard } from "./ThrowScoreboard";
@@ -19,7 +18,6 @@ type ThrowBoardProps = { question: Question; turn: GameTurn };
 
 /** Rock-paper-scissors: each hand carries an option, and the correct one wins the throw. */
 export function ThrowBoard({ question, turn }: ThrowBoardProps): ReactElement {
-  const { t } = useTranslation();
   const [chosenOption, setChosenOption] = useState<QuestionOption>();
   const { prompt, options } = question;
   const isGraded = turn.answer !== undefined;
@@ -45,7 +43,7 @@ export function ThrowBoard({ question, turn }: ThrowBoardProps): ReactElement {
           hostScore={turn.wrongCount}
         />
       }
-      actions={<Button variant="plain" label={t("study.unknown")} onPress={() => chooseOption()} />}
+      actions={<UnknownAnswerButton onPress={() => chooseOption()} />}
     >
       <AnswerOptions
         options={options}

@@ -10,6 +10,7 @@ import {
 } from "../../domain/games/tilePuzzle";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
+import { UnknownAnswerButton } from "../question/QuestionActions";
 import { GameLayout, type GameTurn } from "./GameLayout";
 import { PromptText } from "./HostPrompt";
 import { SolutionRecap } from "./SolutionRecap";
@@ -59,11 +60,7 @@ export function TileBoard({ puzzle, turn }: { puzzle: TilePuzzle; turn: GameTurn
       }
       actions={
         <ButtonRow>
-          <Button
-            variant="secondary"
-            label={t("study.unknown")}
-            onPress={() => turn.onAnswer(false)}
-          />
+          <UnknownAnswerButton variant="secondary" onPress={() => turn.onAnswer(false)} />
           <Button
             label={t("common.check")}
             disabled={placedTiles.length < minLength}

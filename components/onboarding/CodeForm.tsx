@@ -8,7 +8,6 @@ import { object, pipe, regex, transform } from "valibot";
 
 import { readBody } from "../../api/client";
 import { useSession } from "../../contexts/SessionContext";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useBackHandler } from "../../hooks/useBackHandler";
 import { useCodeRequest } from "../../hooks/useCodeRequest";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
@@ -16,6 +15,7 @@ import { usePublicApi } from "../../hooks/usePublicApi";
 import { Button } from "../button/Button";
 import { ErrorText } from "../form/ErrorText";
 import { FormField } from "../form/FormField";
+import { SuccessText } from "../form/SuccessText";
 import { typedTextSchema } from "../form/typedText";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
@@ -47,7 +47,6 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   });
   const submitForm = handleSubmit(({ code }) => signIn.mutate(code));
   useBackHandler(onChangeEmail);
-  useAnnouncement(codeRequest.isSuccess ? t("onboarding.code.resent") : undefined);
 
   function resendCode(): void {
     signIn.reset();
@@ -71,9 +70,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
         />
         <ErrorText message={errorMessage} />
         {codeRequest.isSuccess && !errorMessage && (
-          <Text role="status" variant="subhead" color="primary">
-            {t("onboarding.code.resent")}
-          </Text>
+          <SuccessText message={t("onboarding.code.resent")} />
         )}
         <Button
           variant="plain"

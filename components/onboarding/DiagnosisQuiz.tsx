@@ -10,6 +10,7 @@ import { buildDiagnosisItem, type LevelWords } from "../../domain/diagnosisItem"
 import { DIAGNOSIS_ITEM_COUNT, type DiagnosisAnswer } from "../../domain/diagnosisSampling";
 import { Button } from "../button/Button";
 import { AnswerOptions } from "../question/AnswerOptions";
+import { UnknownAnswerButton } from "../question/QuestionActions";
 import { QuestionLayout } from "../question/QuestionLayout";
 import { TextPrompt } from "../question/QuestionPrompt";
 import { ExerciseScreen } from "../screen/ExerciseScreen";
@@ -90,9 +91,7 @@ export function DiagnosisQuiz({ targetLevel, levels }: DiagnosisQuizProps): Reac
       <QuestionLayout
         stateKey={question.wordId}
         prompt={<TextPrompt key={question.wordId} question={question} />}
-        actions={
-          <Button variant="plain" label={t("study.unknown")} onPress={() => submitAnswer(false)} />
-        }
+        actions={<UnknownAnswerButton onPress={() => submitAnswer(false)} />}
       >
         <AnswerOptions
           options={question.options}

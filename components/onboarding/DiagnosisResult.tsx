@@ -2,7 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { Radius, Spacing } from "../../constants/Layout";
+import { Radius, RESULT_RING_SIZE, Spacing } from "../../constants/Layout";
+import { shouldSuggestBeginnerPath } from "../../domain/diagnosisEstimate";
 import { useDiagnosisResult } from "../../hooks/useDiagnosisResult";
 import { useStudyPath } from "../../hooks/useStudyPath";
 import type { DiagnosisDraft } from "../../storage/learner/deviceValues";
@@ -28,8 +29,7 @@ export function DiagnosisResult({
   const startStudyPath = useStudyPath();
   const { levels, knownWordIds, unknownWordIds } = useDiagnosisResult(draft);
   const knownIds = new Set(knownWordIds);
-  const suggestsBeginnerPath =
-    draft.targetLevel === "N5" && !draft.answers.some((answer) => answer.isCorrect);
+  const suggestsBeginnerPath = shouldSuggestBeginnerPath(draft.targetLevel, draft.answers);
 
   return (
     <StackScreen title={t("onboarding.diagnosis.resultTitle")}>
@@ -38,7 +38,7 @@ export function DiagnosisResult({
           <Card style={styles.result}>
             <ProgressRing
               ratio={knownIds.size / (knownIds.size + unknownWordIds.length)}
-              size={132}
+              size={RESULT_RING_SIZE}
               label={t("onboarding.diagnosis.knownShare")}
             />
             <Text variant="sectionHeader" color="foregroundMuted" isCentered>

@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated"
 import { Radius } from "../../constants/Layout";
 import { toPercent } from "../../domain/math";
 import { useColors } from "../../hooks/useColors";
+import { getProgressRoleProps } from "./progressRole";
 
 /** `ratio` runs from 0 to 1. */
 export function ProgressBar({ ratio, label }: { ratio: number; label: string }): ReactElement {
@@ -13,12 +14,7 @@ export function ProgressBar({ ratio, label }: { ratio: number; label: string }):
   const fillStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...getProgressRoleProps(label, percent)}
       style={[styles.track, { backgroundColor: colors.outline }]}
     >
       <Animated.View style={[styles.track, { backgroundColor: colors.primary }, fillStyle]} />

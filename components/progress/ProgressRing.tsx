@@ -5,6 +5,7 @@ import { Circle, Svg } from "react-native-svg";
 import { toPercent } from "../../domain/math";
 import { useColors } from "../../hooks/useColors";
 import { Text } from "../text/Text";
+import { getProgressRoleProps } from "./progressRole";
 
 // In a 100 × 100 view box.
 const RING = { cx: 50, cy: 50, r: 45, strokeWidth: 9, fill: "none" };
@@ -15,7 +16,7 @@ type ProgressRingProps = {
   ratio: number;
   label: string;
   size?: number;
-  /** Replaces the percentage in the centre. */
+  /** Replaces the percentage in the center. */
   text?: string;
 };
 
@@ -24,12 +25,7 @@ export function ProgressRing({ ratio, label, size = 52, text }: ProgressRingProp
   const percent = toPercent(ratio);
   return (
     <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
+      {...getProgressRoleProps(label, percent)}
       aria-valuetext={text}
       style={[styles.ring, { width: size, height: size }]}
     >

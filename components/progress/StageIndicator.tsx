@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -17,6 +18,10 @@ function createMarksPath(startIndex: number, endIndex: number): string {
   ).join("");
 }
 
+export function formatStage(stage: number, t: TFunction): string {
+  return stage === 0 ? t("common.unstarted") : t("common.stage", { stage, maxStage: MAX_STAGE });
+}
+
 type StageIndicatorProps = { stage: number; scale?: number };
 
 /** One leaf per stage, filled up to `stage`. */
@@ -24,13 +29,7 @@ export function StageIndicator({ stage, scale = 1 }: StageIndicatorProps): React
   const colors = useColors();
   const { t } = useTranslation();
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={
-        stage === 0 ? t("common.unstarted") : t("common.stage", { stage, maxStage: MAX_STAGE })
-      }
-    >
+    <View accessible role="img" aria-label={formatStage(stage, t)}>
       <Svg
         width={WIDTH * scale}
         height={MARK_HEIGHT * scale}

@@ -8,7 +8,7 @@ import { useColors } from "../../hooks/useColors";
 import { Touchable } from "../button/Touchable";
 import { Icon } from "../icon/Icon";
 
-export type OptionState = "idle" | "selected" | "correct" | "incorrect";
+type OptionState = "idle" | "selected" | "correct" | "incorrect";
 
 export const OPTION_COLORS: Record<
   OptionState,

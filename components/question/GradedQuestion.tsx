@@ -1,12 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import type { ReviewMode } from "../../domain/learner";
 import type { Question, QuestionOption } from "../../domain/question";
 import { useGradeFeedback } from "../../hooks/useGradeFeedback";
-import { Button } from "../button/Button";
-import { ButtonRow } from "../button/ButtonRow";
 import { AnswerOptions } from "./AnswerOptions";
+import { GradedActions, UnknownAnswerButton } from "./QuestionActions";
 import { QuestionLayout } from "./QuestionLayout";
 import { QuestionPrompt } from "./QuestionPrompt";
 import { TypedAnswerForm } from "./TypedAnswerForm";
@@ -34,7 +32,6 @@ export function GradedQuestion({
   onUndo,
   onContinue,
 }: GradedQuestionProps): ReactElement {
-  const { t } = useTranslation();
   const signalGrade = useGradeFeedback();
   const [grade, setGrade] = useState<Grade | null>(null);
   const [showsText, setShowsText] = useState(false);
@@ -56,15 +53,7 @@ export function GradedQuestion({
   }
 
   if (grade) {
-    const actions = (
-      <>
-        {note}
-        <ButtonRow>
-          <Button variant="secondary" label={t("study.undo")} onPress={undoGrade} />
-          <Button label={t("common.continue")} onPress={onContinue} />
-        </ButtonRow>
-      </>
-    );
+    const actions = <GradedActions note={note} onUndo={undoGrade} onContinue={onContinue} />;
     return (
       <QuestionLayout stateKey="graded" prompt={renderRecap(grade.isCorrect)} actions={actions}>
         <AnswerOptions
@@ -87,7 +76,7 @@ export function GradedQuestion({
           onShowText={() => setShowsText(true)}
         />
       }
-      actions={<Button variant="plain" label={t("study.unknown")} onPress={() => gradeOption()} />}
+      actions={<UnknownAnswerButton onPress={() => gradeOption()} />}
     >
       {acceptedForms ? (
         <TypedAnswerForm

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { interpolate, useAnimatedStyle } from "react-native-reanimated";
 
-import { Radius, Spacing } from "../../constants/Layout";
+import { CONTROL_HEIGHT, Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
 import { useServices } from "../../contexts/ServicesContext";
 import { CHECK_IN_FRUIT } from "../../domain/rewards";
@@ -73,7 +73,7 @@ export function CheckInButton(): ReactElement {
 const styles = StyleSheet.create({
   button: { paddingHorizontal: Spacing.small },
   confirmation: {
-    minHeight: 52,
+    minHeight: CONTROL_HEIGHT,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",

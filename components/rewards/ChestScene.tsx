@@ -5,48 +5,19 @@ import Animated, {
   useAnimatedStyle,
   type DerivedValue,
 } from "react-native-reanimated";
-import { Circle, Path } from "react-native-svg";
 
 import type { ChestPrize } from "../../domain/rewards";
 import { ChestArt } from "../art/ChestArt";
 import { CompanionArt } from "../art/CompanionArt";
 import { FruitArt } from "../art/FruitArt";
-import { IconFrame } from "../art/IconFrame";
-import { Instances, type Placement } from "../art/Instances";
+import { RaysArt } from "../art/RaysArt";
 import { ShardArt } from "../art/ShardArt";
-import { Sparkles } from "../art/Sparkles";
 
 // Keyframes of the opening, as fractions of its duration.
 const SHAKE_END = 0.35;
 const LID_UPRIGHT = 0.43;
 const LID_OPEN = 0.53;
 export const PRIZE_SHOWN = 0.8;
-
-const RAY_COLOR = "#F3D173";
-const RAY_PLACEMENTS = Array.from({ length: 12 }, (_, index): Placement => [
-  24,
-  24,
-  index % 2 === 0 ? 1 : 0.8,
-  index * 30,
-]);
-const SPARKLE_PLACEMENTS = [
-  [7, 12, 0.2],
-  [41, 10, 0.26],
-  [44, 29, 0.15],
-  [4, 28, 0.13],
-] as const;
-
-function RaysArt({ size }: { size: number }): ReactElement {
-  return (
-    <IconFrame size={size}>
-      <Circle cx={24} cy={24} r={14} fill={RAY_COLOR} opacity={0.3} />
-      <Instances placements={RAY_PLACEMENTS}>
-        <Path d="M0 0l-2.4-22q2.4-2 4.8 0z" fill={RAY_COLOR} opacity={0.4} />
-      </Instances>
-      <Sparkles placements={SPARKLE_PLACEMENTS} />
-    </IconFrame>
-  );
-}
 
 function PrizeArt({ prize, size }: { prize: ChestPrize; size: number }): ReactElement {
   switch (prize.kind) {

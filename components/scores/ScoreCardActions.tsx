@@ -4,14 +4,13 @@ import { useTranslation } from "react-i18next";
 import type { View } from "react-native";
 
 import { useServices } from "../../contexts/ServicesContext";
-import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useErrorMessage } from "../../hooks/useErrorMessage";
 import { Button } from "../button/Button";
 import { ButtonRow } from "../button/ButtonRow";
 import { ErrorText } from "../form/ErrorText";
+import { SuccessText } from "../form/SuccessText";
 import { Icon } from "../icon/Icon";
 import { ScreenFooter } from "../screen/ScreenFooter";
-import { Text } from "../text/Text";
 
 type Destination = "shareSheet" | "photoLibrary";
 
@@ -28,15 +27,10 @@ export function ScoreCardActions({ cardRef }: { cardRef: RefObject<View | null> 
   });
   const errorMessage = useErrorMessage(imageExport.error);
   const pendingDestination = imageExport.isPending ? imageExport.variables : null;
-  useAnnouncement(imageExport.data === "saved" ? t("exam.card.saved") : undefined);
   return (
     <ScreenFooter>
       <ErrorText isCentered message={errorMessage} />
-      {imageExport.data === "saved" && (
-        <Text role="status" variant="subhead" color="primary" isCentered>
-          {t("exam.card.saved")}
-        </Text>
-      )}
+      {imageExport.data === "saved" && <SuccessText isCentered message={t("exam.card.saved")} />}
       {imageExport.data === "denied" && (
         <>
           <ErrorText isCentered message={t("exam.card.denied")} />

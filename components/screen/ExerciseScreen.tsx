@@ -7,6 +7,7 @@ import { closeScreen } from "../../hooks/navigation";
 import { IconButton } from "../button/IconButton";
 import { ProgressBar } from "../progress/ProgressBar";
 import { Text } from "../text/Text";
+import { HeaderRow } from "./HeaderRow";
 import { ScreenFrame } from "./ScreenFrame";
 
 type ExerciseScreenProps = {
@@ -28,7 +29,7 @@ export function ExerciseScreen({
   const { t } = useTranslation();
   const itemNumber = Math.min(completedCount + 1, totalCount);
   const header = (
-    <View style={styles.header}>
+    <HeaderRow paddingBottom={Spacing.small}>
       <IconButton icon="close" label={t("common.close")} onPress={onClose} />
       <View style={styles.bar}>
         <ProgressBar ratio={itemNumber / totalCount} label={t("common.progress")} />
@@ -39,19 +40,9 @@ export function ExerciseScreen({
         maxFontSizeMultiplier={1.4}
       >{`${itemNumber} / ${totalCount}`}</Text>
       {accessory}
-    </View>
+    </HeaderRow>
   );
   return <ScreenFrame header={header}>{children}</ScreenFrame>;
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: Spacing.tiny,
-    paddingLeft: Spacing.small,
-    paddingRight: Spacing.screen,
-    paddingBottom: Spacing.small,
-  },
-  bar: { flex: 1, marginRight: Spacing.small },
-});
+const styles = StyleSheet.create({ bar: { flex: 1, marginRight: Spacing.small } });

@@ -6,6 +6,7 @@ import { Spacing } from "../../constants/Layout";
 import { closeScreen } from "../../hooks/navigation";
 import { IconButton } from "../button/IconButton";
 import { Text } from "../text/Text";
+import { HeaderRow } from "./HeaderRow";
 import { ScreenFrame } from "./ScreenFrame";
 
 type StackScreenProps = {
@@ -24,7 +25,7 @@ export function StackScreen({
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
   const header = (
-    <View style={styles.header}>
+    <HeaderRow paddingBottom={Spacing.medium}>
       <IconButton icon="back" color="foreground" label={t("common.back")} onPress={onBack} />
       <View style={styles.title}>
         {title ? (
@@ -34,19 +35,9 @@ export function StackScreen({
         ) : null}
       </View>
       {accessory}
-    </View>
+    </HeaderRow>
   );
   return <ScreenFrame header={header}>{children}</ScreenFrame>;
 }
 
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: Spacing.tiny,
-    paddingLeft: Spacing.small,
-    paddingRight: Spacing.screen,
-    paddingBottom: Spacing.medium,
-  },
-  title: { flex: 1 },
-});
+const styles = StyleSheet.create({ title: { flex: 1 } });

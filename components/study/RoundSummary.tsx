@@ -1,19 +1,15 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
-import { Spacing } from "../../constants/Layout";
-import { useLearner } from "../../contexts/LearnerContext";
+import { RESULT_RING_SIZE, Spacing } from "../../constants/Layout";
 import { isKanaItem, type StudyItem } from "../../domain/studyItem";
 import type { ActivityKind, AnswerOutcome } from "../../domain/studySession";
 import { Card } from "../card/Card";
 import { Metrics } from "../card/Metrics";
 import { ProgressRing } from "../progress/ProgressRing";
-import { DoubleTapGuard } from "../screen/DoubleTapGuard";
-import { ScreenFooter } from "../screen/ScreenFooter";
-import { ScreenFrame } from "../screen/ScreenFrame";
-import { ScrollContent } from "../screen/ScrollContent";
+import { SummaryScreen } from "../screen/SummaryScreen";
 import { FocusedHeading } from "../text/FocusedHeading";
 import { Text } from "../text/Text";
 import { OutcomeList } from "./OutcomeList";
@@ -35,9 +31,6 @@ export function RoundSummary({
   children,
 }: RoundSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { scheduler } = useLearner();
-  useEffect(() => void scheduler.syncNow(), [scheduler]);
-
   const correctOutcomes = outcomes.filter((outcome) => outcome.isCorrect);
   const raisedCount = outcomes.filter(({ stage, previousStage }) => stage > previousStage).length;
   const loweredCount = outcomes.filter(({ stage, previousStage }) => stage < previousStage).length;
@@ -49,56 +42,47 @@ export function RoundSummary({
       ];
   const titleKey = kind === "lesson" && words.some(isKanaItem) ? "kanaLesson" : kind;
   return (
-    <ScreenFrame>
-      <DoubleTapGuard>
-        <ScrollContent>
-          <View style={styles.heading}>
-            <Animated.View entering={ZoomIn}>
-              <ProgressRing
-                ratio={correctOutcomes.length / outcomes.length}
-                size={132}
-                label={t("study.summary.accuracy")}
-              />
-            </Animated.View>
-            <FocusedHeading variant="largeTitle" isCentered style={styles.title}>
-              {t(`study.summary.titles.${titleKey}`)}
-            </FocusedHeading>
-            <Text color="foregroundMuted" isCentered>
-              {t("study.summary.score", {
-                correctCount: correctOutcomes.length,
-                totalCount: outcomes.length,
-              })}
-            </Text>
-          </View>
-          {kind !== "verification" && (
-            <Card>
-              <Metrics
-                metrics={[
-                  { value: `+${correctOutcomes.length}`, label: t("study.summary.fruit") },
-                  ...stageMetrics,
-                ]}
-              />
-            </Card>
-          )}
-          {children}
-          <OutcomeList
-            title={t("study.summary.missed")}
-            outcomes={outcomes.filter((outcome) => !outcome.isCorrect)}
-            words={words}
+    <SummaryScreen actions={actions}>
+      <View style={styles.heading}>
+        <Animated.View entering={ZoomIn}>
+          <ProgressRing
+            ratio={correctOutcomes.length / outcomes.length}
+            size={RESULT_RING_SIZE}
+            label={t("study.summary.accuracy")}
           />
-          <OutcomeList
-            title={t("study.summary.remembered")}
-            outcomes={correctOutcomes}
-            words={words}
+        </Animated.View>
+        <FocusedHeading variant="largeTitle" isCentered style={styles.title}>
+          {t(`study.summary.titles.${titleKey}`)}
+        </FocusedHeading>
+        <Text color="foregroundMuted" isCentered>
+          {t("study.summary.score", {
+            correctCount: correctOutcomes.length,
+            totalCount: outcomes.length,
+          })}
+        </Text>
+      </View>
+      {kind !== "verification" && (
+        <Card>
+          <Metrics
+            metrics={[
+              { value: `+${correctOutcomes.length}`, label: t("study.summary.fruit") },
+              ...stageMetrics,
+            ]}
           />
-        </ScrollContent>
-        <ScreenFooter>{actions}</ScreenFooter>
-      </DoubleTapGuard>
-    </ScreenFrame>
+        </Card>
+      )}
+      {children}
+      <OutcomeList
+        title={t("study.summary.missed")}
+        outcomes={outcomes.filter((outcome) => !outcome.isCorrect)}
+        words={words}
+      />
+      <OutcomeList title={t("study.summary.remembered")} outcomes={correctOutcomes} words={words} />
+    </SummaryScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: "center", paddingTop: Spacing.section },
+  heading: { alignItems: "center" },
   title: { marginTop: Spacing.large },
 });

@@ -3,10 +3,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ColorName } from "../../constants/Colors";
-import { Radius, Spacing } from "../../constants/Layout";
+import { MIN_TOUCH_SIZE, Radius, Spacing } from "../../constants/Layout";
 import type { Pronunciation } from "../../domain/content";
 import { useColors } from "../../hooks/useColors";
 import { usePronunciation, type PlaybackOptions } from "../../hooks/usePronunciation";
+import { useSettings } from "../../hooks/useSettings";
 import { Touchable } from "../button/Touchable";
 import { Icon } from "../icon/Icon";
 import { Text } from "../text/Text";
@@ -49,6 +50,14 @@ export function AudioButton({
       )}
     </View>
   );
+}
+
+/** The small button of a graded answer. It follows the learner's autoplay setting. */
+export function RecapAudioButton(
+  props: Pick<AudioButtonProps, "pronunciation" | "background">
+): ReactElement {
+  const { settings } = useSettings();
+  return <AudioButton {...props} autoplay={settings.autoplayOn} size={MIN_TOUCH_SIZE} />;
 }
 
 const styles = StyleSheet.create({

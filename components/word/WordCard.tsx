@@ -14,7 +14,7 @@ import { ExampleCard } from "./ExampleCard";
 import { KanjiLinks } from "./KanjiLinks";
 import { WordReading } from "./WordReading";
 
-/** A word's reading, spelling and meanings, centred. */
+/** A word's reading, spelling and meanings, centered. */
 export function WordHeading({ word, maxSize }: { word: Word; maxSize?: number }): ReactElement {
   return (
     <View>

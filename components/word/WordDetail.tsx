@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
 import type { Word } from "../../domain/content";
-import { createDuePredicate, MAX_STAGE } from "../../domain/scheduling";
+import { createDuePredicate } from "../../domain/scheduling";
 import { getStudyHref } from "../../hooks/navigation";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useProgress } from "../../hooks/useLearnerData";
@@ -14,7 +14,7 @@ import { Button } from "../button/Button";
 import { Section } from "../card/Section";
 import { ListGroup } from "../list-group/ListGroup";
 import { ListRow } from "../list-group/ListRow";
-import { StageIndicator } from "../progress/StageIndicator";
+import { formatStage, StageIndicator } from "../progress/StageIndicator";
 import { ScreenFooter } from "../screen/ScreenFooter";
 import { ScrollContent } from "../screen/ScrollContent";
 import { WordCard } from "./WordCard";
@@ -43,12 +43,7 @@ export function WordDetail({ word }: { word: Word }): ReactElement {
         <WordCard word={word} />
         <Section title={t("common.tabs.progress")}>
           <ListGroup>
-            <ListRow
-              label={
-                record ? t("common.stage", { stage, maxStage: MAX_STAGE }) : t("common.unstarted")
-              }
-              trailing={<StageIndicator stage={stage} />}
-            />
+            <ListRow label={formatStage(stage, t)} trailing={<StageIndicator stage={stage} />} />
             {record && (
               <ListRow
                 label={t("words.detail.nextReview")}

@@ -1,13 +1,12 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { MIN_TOUCH_SIZE, Spacing } from "../../constants/Layout";
+import { Spacing } from "../../constants/Layout";
 import { formatMeanings, getSpelling, type Word } from "../../domain/content";
-import { useSettings } from "../../hooks/useSettings";
 import { Card } from "../card/Card";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
-import { AudioButton } from "./AudioButton";
+import { RecapAudioButton } from "./AudioButton";
 import { ExampleCard } from "./ExampleCard";
 import { WordHeading } from "./WordCard";
 import { WordReading } from "./WordReading";
@@ -15,7 +14,6 @@ import { WordReading } from "./WordReading";
 type CompactWordCardProps = { word: Word; style?: StyleProp<ViewStyle> };
 
 export function CompactWordCard({ word, style }: CompactWordCardProps): ReactElement {
-  const { settings } = useSettings();
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.texts}>
@@ -24,7 +22,7 @@ export function CompactWordCard({ word, style }: CompactWordCardProps): ReactEle
         <Text>{formatMeanings(word)}</Text>
       </View>
       <View style={styles.audio}>
-        <AudioButton pronunciation={word} autoplay={settings.autoplayOn} size={MIN_TOUCH_SIZE} />
+        <RecapAudioButton pronunciation={word} />
       </View>
     </Card>
   );
@@ -32,17 +30,11 @@ export function CompactWordCard({ word, style }: CompactWordCardProps): ReactEle
 
 /** Replaces the prompt after an answer: the word alone, or its compact card after a mistake. */
 export function WordRecap({ word, isCorrect }: { word: Word; isCorrect: boolean }): ReactElement {
-  const { settings } = useSettings();
   if (isCorrect) {
     return (
       <>
         <WordHeading word={word} maxSize={64} />
-        <AudioButton
-          pronunciation={word}
-          autoplay={settings.autoplayOn}
-          size={MIN_TOUCH_SIZE}
-          background="surface"
-        />
+        <RecapAudioButton pronunciation={word} background="surface" />
       </>
     );
   }

@@ -35,7 +35,7 @@ function KanjiDetail({ character }: { character: string }): ReactElement {
       header={
         <>
           <KanjiCard kanji={kanji} />
-          {wordIds.length > 0 && <Section title={t("words.kanji.words")}>{null}</Section>}
+          {wordIds.length > 0 && <Section title={t("words.kanji.words")} />}
         </>
       }
     />

@@ -6,7 +6,7 @@ import { Mirrored } from "./Mirrored";
 
 type CheeksProps = { mood: Mood; x: number; y: number };
 
-/** Renders only when `mood` is "happy". `x` and `y` are the centre of the left cheek. */
+/** Renders only when `mood` is "happy". `x` and `y` are the center of the left cheek. */
 export function Cheeks({ mood, x, y }: CheeksProps): ReactElement | null {
   return mood === "happy" ? (
     <Mirrored>

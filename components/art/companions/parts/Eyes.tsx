@@ -8,7 +8,7 @@ import { Tear } from "./Tear";
 
 type EyesProps = {
   mood: Mood;
-  /** The centre of the left eye. */
+  /** The center of the left eye. */
   x: number;
   y: number;
   color: string;
