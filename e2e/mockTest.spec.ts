@@ -3,7 +3,7 @@ import { readFile } from "node:fs/promises";
 import { expect, test } from "@playwright/test";
 
 import { getButton, openTab, readServerData, signInAs } from "./support/app";
-import { chooseOption, downloadScoreCard, readStoredItems } from "./support/mockTest";
+import { chooseTestOption, downloadScoreCard, readStoredItems } from "./support/mockTest";
 
 const PNG_WIDTH_OFFSET = 16;
 const PNG_HEIGHT_OFFSET = 20;
@@ -22,7 +22,7 @@ test("a learner takes a whole mock test across a restart, and shares its score c
       await page.goto("/");
     }
     await expect(page.getByText(`${itemIndex + 1} / 30`)).toBeVisible();
-    await chooseOption(page, item, item.points > 5);
+    await chooseTestOption(page, item, item.points > 5);
     await getButton(page, /^(Next|Finish)$/).click();
   }
   await getButton(page, "Submit").click();

@@ -2,13 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "../../domain/duration";
 import { advanceTime, launchLearner, pressButton } from "../support/app";
-import { chooseOption, startMockTest } from "../support/mockTest";
+import { chooseTestOption, startMockTest } from "../support/mockTest";
 
 test("when the timer reaches 0, the test is submitted and its score appears in the history", async () => {
   const { device, account } = await launchLearner();
   const firstItem = (await startMockTest(device))[0]!;
   expect(screen.getByRole("timer")).toHaveTextContent("20:00");
-  await chooseOption(firstItem, true);
+  await chooseTestOption(firstItem, true);
 
   await advanceTime(19 * MINUTE_MS);
   expect(screen.getByRole("timer")).toHaveTextContent("1:00");

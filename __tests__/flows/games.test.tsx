@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import type { GameId } from "../../domain/learner";
+import { CATALOGS } from "../../locales";
 import {
   createLearnerContext,
   launchApp,
@@ -124,20 +125,33 @@ test("Undo reverts the throw's point and its event", async () => {
   expect(account.events.list()).toEqual([]);
 });
 
-test("a lower score keeps the best score, and Play again starts another round", async () => {
-  const { account } = await openGame("cloze", { bestScore: 8 });
-
-  for (let itemIndex = 0; itemIndex < 10; itemIndex += 1) {
-    await pressButton(itemIndex < 6 ? "母" : "えき");
-    await pressButton("Continue");
+describe("the summary", () => {
+  async function finishRoundWithSixCorrect() {
+    const context = await openGame("cloze", { bestScore: 8 });
+    for (let itemIndex = 0; itemIndex < 10; itemIndex += 1) {
+      await pressButton(itemIndex < 6 ? "母" : "えき");
+      await pressButton("Continue");
+    }
+    return context;
   }
-  expect(screen.getByText("6 of 10 correct")).toBeOnTheScreen();
-  expect(screen.getByLabelText("8 best score")).toBeOnTheScreen();
-  await pressButton("Play again");
-  await waitForSync();
 
-  expect(screen.getByText("1 / 10")).toBeOnTheScreen();
-  expect(account.gameScores.list()).toEqual([{ gameId: "cloze", bestScore: 8 }]);
+  test("keeps the best score after a lower one", async () => {
+    const { account } = await finishRoundWithSixCorrect();
+
+    await waitForSync();
+
+    expect(screen.getByText("6 of 10 correct")).toBeOnTheScreen();
+    expect(screen.getByLabelText("8 best score")).toBeOnTheScreen();
+    expect(account.gameScores.list()).toEqual([{ gameId: "cloze", bestScore: 8 }]);
+  });
+
+  test("starts another round with Play again", async () => {
+    await finishRoundWithSixCorrect();
+
+    await pressButton("Play again");
+
+    expect(await screen.findByText("1 / 10")).toBeOnTheScreen();
+  });
 });
 
 describe("dictation", () => {
@@ -221,4 +235,13 @@ test("with too few eligible words a game leads to a lesson of the missing words"
   await pressButton("Play");
 
   expect(await screen.findByText("Write it in kanji")).toBeOnTheScreen();
+});
+
+test("with no word left to learn in the forest a game leads to the Word Browser", async () => {
+  await launchLearner();
+  await navigateTo("/game/cloze");
+
+  await pressButton(CATALOGS.en.games.locked.browseWords);
+
+  expect(screen).toHavePathname("/words");
 });

@@ -37,13 +37,20 @@ async function buyMonthlyPlanDuringOutage() {
   return device;
 }
 
-test("the offer states the saving and the renewal terms, and links both legal pages", async () => {
+test("the offer states the saving and the renewal terms", async () => {
+  await openMembership();
+
+  expect(await screen.findByText("Save 49%")).toBeOnTheScreen();
+  expect(screen.getByText(/App Store account and renews automatically/)).toBeOnTheScreen();
+});
+
+test("the offer links both legal pages", async () => {
   const openUrlSpy = jest.spyOn(Linking, "openURL");
   await openMembership();
+
   await pressButton("Terms of Use");
   await pressButton("Privacy Policy");
-  expect(screen.getByText("Save 49%")).toBeOnTheScreen();
-  expect(screen.getByText(/App Store account and renews automatically/)).toBeOnTheScreen();
+
   expect(openUrlSpy.mock.calls).toEqual([["http://localhost/terms"], ["http://localhost/privacy"]]);
 });
 

@@ -14,7 +14,7 @@ import {
   waitForSync,
 } from "../support/app";
 import { createProgress } from "../support/fixtures";
-import { chooseOption, completeMockTest, startMockTest } from "../support/mockTest";
+import { chooseTestOption, completeMockTest, startMockTest } from "../support/mockTest";
 import { N5_WORDS } from "../support/seedLearner";
 import type { TestDevice } from "../support/TestDevice";
 
@@ -37,12 +37,12 @@ describe("a running test", () => {
   test("lets the learner go back and change an answer, without feedback", async () => {
     const { device } = await launchLearner();
     const firstItem = (await startMockTest(device))[0]!;
-    await chooseOption(firstItem, false);
+    await chooseTestOption(firstItem, false);
     expect(screen.queryAllByLabelText(/^(Correct|Incorrect)$/)).toEqual([]);
 
     await pressButton("Next");
     await pressButton("Previous question");
-    await chooseOption(firstItem, true);
+    await chooseTestOption(firstItem, true);
     await submitFromOverview();
 
     expect(screen.getByText(`${firstItem.points} of 180 points`)).toBeOnTheScreen();
@@ -90,7 +90,7 @@ describe("an interrupted test", () => {
     const { device } = await launchLearner();
     const secondItem = (await startMockTest(device))[1]!;
     await pressButton("Skip");
-    await chooseOption(secondItem, true);
+    await chooseTestOption(secondItem, true);
     await pressElement(findFlag);
     await advanceTime(MINUTE_MS);
 
@@ -105,7 +105,7 @@ describe("an interrupted test", () => {
   test("is submitted when the deadline passed during an absence of 25 minutes", async () => {
     const { device, account } = await launchLearner();
     const firstItem = (await startMockTest(device))[0]!;
-    await chooseOption(firstItem, true);
+    await chooseTestOption(firstItem, true);
 
     await relaunchApp(device, 25);
     await waitForSync();
@@ -192,13 +192,31 @@ describe("test content", () => {
 });
 
 describe("the result", () => {
-  test("lists every item, and adds the missed words to the forest with one tap", async () => {
+  async function completeWithTwoMisses() {
     const { device, account } = await launchLearner();
     const items = await startMockTest(device);
     await completeMockTest(items, (_, itemIndex) => itemIndex >= 2);
+    return { account, items };
+  }
+
+  async function submitWithStartedWords() {
+    const progress = N5_WORDS.map((word) => createProgress(word.id));
+    const { device, account } = await launchLearner({ progress });
+    await chooseTestOption((await startMockTest(device))[0]!, true);
+    await submitFromOverview();
+    return { account, progress };
+  }
+
+  test("lists every item with its grade", async () => {
+    await completeWithTwoMisses();
+
     expect(screen.getAllByLabelText("Correct")).toHaveLength(30);
     expect(screen.getAllByLabelText("Incorrect")).toHaveLength(2);
     expect(screen.getByText("8 / 10")).toBeOnTheScreen();
+  });
+
+  test("adds the missed words to the forest with one tap", async () => {
+    const { account, items } = await completeWithTwoMisses();
 
     await pressButton("Plant 2 missed");
     await waitForSync();
@@ -210,17 +228,20 @@ describe("the result", () => {
     ]);
   });
 
-  test("changes no stage and earns no fruit, and offers practice of started words", async () => {
-    const progress = N5_WORDS.map((word) => createProgress(word.id));
-    const { device, account } = await launchLearner({ progress });
-    await chooseOption((await startMockTest(device))[0]!, true);
+  test("writes no progress and no review event", async () => {
+    const { account, progress } = await submitWithStartedWords();
 
-    await submitFromOverview();
     await waitForSync();
 
     expect(account.progress.list()).toEqual(progress);
     expect(account.events.list()).toEqual([]);
+  });
+
+  test("offers practice of the missed words that are started", async () => {
+    await submitWithStartedWords();
+
     await pressButton(/^Practice \d+$/);
+
     expect(await screen.findByText("1 / 20")).toBeOnTheScreen();
   });
 });

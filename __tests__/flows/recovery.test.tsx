@@ -1,5 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { screen } from "@testing-library/react-native";
 
 import { CATALOGS } from "../../locales";
 import {
@@ -10,7 +9,7 @@ import {
   layOutLists,
   navigateTo,
   pressButton,
-  settleScreen,
+  resumeApp,
 } from "../support/app";
 import { createErrorResponse } from "../support/FakeServer";
 import { createProgress } from "../support/fixtures";
@@ -44,11 +43,9 @@ test("a word that is not cached shows as unavailable, and is not due", async () 
 });
 
 test("returning to the foreground pulls another device's progress", async () => {
-  const addEventListener = jest.mocked(AppState).addEventListener.mockClear();
   const { account } = await launchLearner(ONE_DUE_WORD);
   account.progress.merge([createProgress(N5_WORDS[1]!.id)]);
-  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener("active")));
-  await settleScreen();
+  await resumeApp();
   expect(screen.getByText(/2 due/)).toBeOnTheScreen();
 });
 

@@ -93,19 +93,33 @@ test("the tenth shard reveals a companion that can move into the forest", async 
   expect(screen.getByLabelText("Your companion: Tanuki")).toBeOnTheScreen();
 });
 
-test("unlocked companions and species can be chosen, and locked ones show what is missing", async () => {
-  const { account } = await launchLearner({
-    events: createEvents(TODAY, 300),
-    rewardClaims: createShardClaims(17),
+describe("companions and species", () => {
+  async function openCompanions() {
+    const context = await launchLearner({
+      events: createEvents(TODAY, 300),
+      rewardClaims: createShardClaims(17),
+    });
+    await navigateTo("/progress");
+    await pressButton("Companions, 7 of 10 shards");
+    return context;
+  }
+
+  test("show what is missing while they are locked", async () => {
+    await openCompanions();
+
+    expect(screen.getByRole("radio", { name: "Owl, 3 more shards" })).toBeDisabled();
+    expect(screen.getByRole("radio", { name: "Maple, 1,200 more fruit" })).toBeDisabled();
   });
-  await navigateTo("/progress");
-  await pressButton("Companions, 7 of 10 shards");
-  expect(screen.getByRole("radio", { name: "Owl, 3 more shards" })).toBeDisabled();
-  expect(screen.getByRole("radio", { name: "Maple, 1,200 more fruit" })).toBeDisabled();
-  await pressButton("Tanuki", "radio");
-  await pressButton("Cherry", "radio");
-  await waitForSync();
-  expect(account.settings).toMatchObject({ companionId: "tanuki", treeSpecies: "cherry" });
+
+  test("can be chosen once they are unlocked", async () => {
+    const { account } = await openCompanions();
+
+    await pressButton("Tanuki", "radio");
+    await pressButton("Cherry", "radio");
+    await waitForSync();
+
+    expect(account.settings).toMatchObject({ companionId: "tanuki", treeSpecies: "cherry" });
+  });
 });
 
 test.each([

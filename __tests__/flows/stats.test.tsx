@@ -9,24 +9,13 @@ import {
   navigateTo,
   pressButton,
 } from "../support/app";
-import { NOW } from "../support/fixtures";
+import { createEvents, NOW } from "../support/fixtures";
 import { N5_WORDS } from "../support/seedLearner";
 
 const N5_WORD_IDS = N5_WORDS.map((word) => word.id);
 
 async function openStats(reviewDates: string[]) {
-  const { account, device } = await createLearnerContext();
-  account.events.merge(
-    reviewDates.map((localDate) => ({
-      id: randomUUID(),
-      wordId: N5_WORD_IDS[0]!,
-      mode: "meaning",
-      correct: true,
-      at: Date.parse(localDate),
-      localDate,
-    }))
-  );
-  await launchApp(device);
+  await launchLearner({ events: reviewDates.flatMap((localDate) => createEvents(localDate)) });
   await navigateTo("/progress");
   await pressButton("See all stats");
 }

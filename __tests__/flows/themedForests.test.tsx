@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, userEvent } from "@testing-library/react-native";
 
 import { readSnapshotForest } from "../../dev/node/contentSnapshot";
 import { listGroupWordIds } from "../../domain/themed/groups";
@@ -57,6 +57,20 @@ test("a download without space says so, and resumes once there is space", async 
   getAvailableBytes.mockResolvedValue(2 ** 30);
   await pressCardButton("idioms", "Resume");
   expect(await queryForestCard("idioms").findByText("Available offline")).toBeOnTheScreen();
+});
+
+test("a double tap on Download does not press the button that replaces it", async () => {
+  await launchMember();
+  await navigateTo("/forests");
+
+  await pressCardButton("idioms", "Download");
+  // fireEvent would pass a blocked press on to ForestCard's onPress prop, which a touch cannot do.
+  await userEvent.press(
+    queryForestCard("idioms").getByRole("button", { name: /^(Cancel|Remove)$/ })
+  );
+  await waitForSync();
+
+  expect(queryForestCard("idioms").getByText("Available offline")).toBeOnTheScreen();
 });
 
 test("a download is removed after a confirmation", async () => {

@@ -73,7 +73,8 @@ test("expiry takes VIP words out of the due queue", async () => {
 test("a link to a review of VIP words shows no question after expiry", async () => {
   await expireOffline(await launchWithDueIdioms());
   await navigateTo(getStudyHref({ kind: "review", wordIds: IDIOM_IDS }));
-  await expect(screen.findByTestId("question-prompt")).rejects.toThrow("Unable to find");
+  expect(await screen.findByRole("button", { name: "Try again" })).toBeOnTheScreen();
+  expect(screen.queryByTestId("question-prompt")).not.toBeOnTheScreen();
 });
 
 test("expiry takes VIP words out of the Word Browser", async () => {

@@ -20,7 +20,7 @@ export async function startMockTest(device: TestDevice) {
   return readStoredItems(device);
 }
 
-export async function chooseOption({ answerIndex, options }: AttemptItem, isCorrect: boolean) {
+export async function chooseTestOption({ answerIndex, options }: AttemptItem, isCorrect: boolean) {
   const optionIndex = isCorrect ? answerIndex : (answerIndex + 1) % options.length;
   await pressElement(async () => screen.getAllByTestId("answer-option")[optionIndex]!);
 }
@@ -31,7 +31,7 @@ export async function completeMockTest(
   shouldAnswerCorrectly: (item: AttemptItem, itemIndex: number) => boolean
 ) {
   for (const [itemIndex, item] of items.entries()) {
-    await chooseOption(item, shouldAnswerCorrectly(item, itemIndex));
+    await chooseTestOption(item, shouldAnswerCorrectly(item, itemIndex));
     await pressElement(() => screen.findByText(/^(Next|Finish)$/));
   }
   await pressButton("Submit");

@@ -3,7 +3,7 @@ import { getButton, signInAs } from "../support/app";
 import { chooseOption, completeRound } from "../support/study";
 import { defineScreenshots } from "./capture";
 
-defineScreenshots("beginner", async ({ page, locale, t, capture }) => {
+defineScreenshots("beginner", async ({ page, locale, t, captureScreen }) => {
   const pressButton = (name: string | RegExp) => getButton(page, name).first().click();
 
   async function captureLesson(trackId: TrackId, number: number, name: string) {
@@ -13,10 +13,10 @@ defineScreenshots("beginner", async ({ page, locale, t, capture }) => {
       .click();
     await pressButton(new RegExp(t("beginner.units.lesson", { number })));
     await getButton(page, t("study.introduce")).waitFor();
-    await capture(`${name}-card`);
+    await captureScreen(`${name}-card`);
     await pressButton(t("study.introduce"));
     await getButton(page, t("study.unknown")).waitFor();
-    await capture(`${name}-question`);
+    await captureScreen(`${name}-question`);
     await pressButton(t("common.close"));
     await pressButton(t("common.back"));
   }
@@ -24,37 +24,37 @@ defineScreenshots("beginner", async ({ page, locale, t, capture }) => {
   await signInAs(page, "New");
   await pressButton(new RegExp(t("onboarding.level.beginner")));
   await getButton(page, t("forest.today.start")).waitFor();
-  await capture("beginner-01-first-day");
+  await captureScreen("beginner-01-first-day");
   await pressButton(t("forest.today.start"));
   const pad = page.getByRole("img", { name: t("beginner.card.pad", { count: 3 }) });
   await pad.waitFor();
-  await capture("beginner-02-kana-card");
+  await captureScreen("beginner-02-kana-card");
   await pad.hover({ position: { x: 60, y: 64 } });
   await page.mouse.down();
   await pad.hover({ position: { x: 100, y: 64 } });
   await pad.hover({ position: { x: 140, y: 57 } });
   await page.mouse.up();
-  await capture("beginner-03-tracing");
+  await captureScreen("beginner-03-tracing");
   await pressButton(t("study.introduce"));
   await chooseOption(page, { isCorrect: false, locale });
-  await capture("beginner-04-wrong-answer");
+  await captureScreen("beginner-04-wrong-answer");
   await completeRound(page, { locale });
-  await capture("beginner-05-summary");
+  await captureScreen("beginner-05-summary");
   await pressButton(t("common.done"));
 
   await pressButton(t("beginner.chart.title"));
-  await capture("beginner-06-chart");
+  await captureScreen("beginner-06-chart");
   await getButton(page, /^ぴょ,/).scrollIntoViewIfNeeded();
-  await capture("beginner-07-chart-yoon");
+  await captureScreen("beginner-07-chart-yoon");
   await pressButton(/^は,/);
-  await capture("beginner-08-chart-card");
+  await captureScreen("beginner-08-chart-card");
   await pressButton(t("common.back"));
   await pressButton(t("common.back"));
 
   await pressButton(t("beginner.allTracks"));
-  await capture("beginner-09-tracks");
+  await captureScreen("beginner-09-tracks");
   await pressButton(t("beginner.viewTrack"));
-  await capture("beginner-10-track");
+  await captureScreen("beginner-10-track");
   await pressButton(t("common.back"));
   await captureLesson("dakuonYoon", 11, "beginner-11-yoon");
   await captureLesson("combos", 1, "beginner-12-combo");
@@ -62,10 +62,10 @@ defineScreenshots("beginner", async ({ page, locale, t, capture }) => {
   await captureLesson("contrast", 8, "beginner-14-look-alike");
   await captureLesson("starter", 2, "beginner-15-starter-word");
   await pressButton(new RegExp(t("beginner.invitation.open")));
-  await capture("beginner-16-invitation");
+  await captureScreen("beginner-16-invitation");
   await pressButton(t("common.back"));
   await pressButton(t("common.back"));
 
   await page.getByTestId("forest-row").getByRole("button").first().click();
-  await capture("beginner-17-tree-panel");
+  await captureScreen("beginner-17-tree-panel");
 });

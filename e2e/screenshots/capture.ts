@@ -36,7 +36,7 @@ type Scene = {
   page: Page;
   locale: Locale;
   t: TFunction;
-  capture: (name: string) => Promise<void>;
+  captureScreen: (name: string) => Promise<void>;
   getImagePath: (name: string) => string;
 };
 
@@ -86,7 +86,7 @@ export function defineScreenshots(title: string, visitScreens: (scene: Scene) =>
         test.slow();
         const { t } = createI18n(locale);
         const getImagePath = (name: string) => join(OUTPUT_DIRECTORY, variantName, `${name}.png`);
-        async function capture(name: string) {
+        async function captureScreen(name: string) {
           await page.waitForTimeout(ANIMATION_DURATION_MS);
           if (hasLargeText) {
             await page.evaluate(enlargeText);
@@ -100,7 +100,7 @@ export function defineScreenshots(title: string, visitScreens: (scene: Scene) =>
           const hasCrashed = await page.getByText(t("common.errors.crash")).isVisible();
           expect.soft(hasCrashed, `${name} shows the crash screen`).toBe(name.endsWith("-crash"));
         }
-        await visitScreens({ page, locale, t, capture, getImagePath });
+        await visitScreens({ page, locale, t, captureScreen, getImagePath });
       });
     });
   }

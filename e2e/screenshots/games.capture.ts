@@ -13,19 +13,19 @@ function stubSpeechSynthesis() {
   });
 }
 
-defineScreenshots("games", async ({ page, locale, t, capture }) => {
+defineScreenshots("games", async ({ page, locale, t, captureScreen }) => {
   async function openGame(gameId: GameId) {
     await getGameCard(page, gameId, locale).getByText(t("games.noScore")).click();
     await getButton(page, t("study.unknown")).waitFor();
-    await capture(`games-${gameId}-1-open`);
+    await captureScreen(`games-${gameId}-1-open`);
   }
 
   async function captureGrades(gameId: GameId) {
     await answerItem(page, gameId, { locale });
-    await capture(`games-${gameId}-3-correct`);
+    await captureScreen(`games-${gameId}-3-correct`);
     await getButton(page, t("common.continue")).click();
     await answerItem(page, gameId, { locale, isCorrect: false });
-    await capture(`games-${gameId}-4-wrong`);
+    await captureScreen(`games-${gameId}-4-wrong`);
   }
 
   await page.addInitScript(stubSpeechSynthesis);
@@ -35,7 +35,7 @@ defineScreenshots("games", async ({ page, locale, t, capture }) => {
     await openGame(gameId);
     if (gameId !== "cloze") {
       await placeTiles(page, gameId, { locale });
-      await capture(`games-${gameId}-2-placed`);
+      await captureScreen(`games-${gameId}-2-placed`);
       await getButton(page, t("common.check")).click();
       await getButton(page, t("common.continue")).click();
     }
@@ -47,10 +47,10 @@ defineScreenshots("games", async ({ page, locale, t, capture }) => {
   await getButton(page, t("study.audio.showText")).click();
   page.once("dialog", (dialog) => void dialog.accept("ぬぬぬ"));
   await getButton(page, t("games.speech.start")).click();
-  await capture("games-dictation-2-transcript");
+  await captureScreen("games-dictation-2-transcript");
   page.once("dialog", (dialog) => void dialog.dismiss());
   await getButton(page, t("games.speech.start")).click();
-  await capture("games-dictation-2-denied");
+  await captureScreen("games-dictation-2-denied");
   await captureGrades("dictation");
   await getButton(page, t("common.close")).click();
 
@@ -61,17 +61,17 @@ defineScreenshots("games", async ({ page, locale, t, capture }) => {
     await answerItem(page, "rockPaperScissors", { locale, isCorrect: itemIndex > 2 });
   }
   await getButton(page, t("common.continue")).click();
-  await capture("games-summary");
+  await captureScreen("games-summary");
   await getButton(page, t("common.done")).click();
-  await capture("games-tab");
+  await captureScreen("games-tab");
 });
 
-defineScreenshots("games with too few words", async ({ page, locale, t, capture }) => {
+defineScreenshots("games with too few words", async ({ page, locale, t, captureScreen }) => {
   await signInAs(page, "New");
   await getButton(page, new RegExp(t("onboarding.level.beginner"))).click();
   await openTab(page, t("common.tabs.games"));
   await getGameCard(page, "spelling", locale).waitFor();
-  await capture("games-locked-1-tab");
+  await captureScreen("games-locked-1-tab");
   await getGameCard(page, "spelling", locale).click();
-  await capture("games-locked-2-game");
+  await captureScreen("games-locked-2-game");
 });

@@ -21,27 +21,27 @@ async function injectChanges(page: Page, changes: Partial<SyncResponse>) {
   ]);
 }
 
-defineScreenshots("habit", async ({ page, locale, t, capture }) => {
+defineScreenshots("habit", async ({ page, locale, t, captureScreen }) => {
   const at = Date.now();
   const localDate = toLocalDate(at);
   await signInAs(page, "Two weeks away");
   await page.getByText(t("forest.absence.title")).waitFor();
-  await capture("habit-01-absence");
+  await captureScreen("habit-01-absence");
   await getButton(page, t("forest.dismiss")).click();
   await getButton(page, t("rewards.checkIn")).click();
 
   await injectChanges(page, { dailyTotals: [{ localDate, answerCount: 8, correctCount: 8 }] });
   await getButton(page, t("rewards.counter.locked", { answerCount: 8, total: 20 })).click();
-  await capture("habit-02-chest-locked");
+  await captureScreen("habit-02-chest-locked");
   await getButton(page, t("common.backToForest")).click();
 
   await getButton(
     page,
     t("rewards.chosenCompanion", { name: t("rewards.companionNames.fox") })
   ).click();
-  await capture("habit-03-companions");
+  await captureScreen("habit-03-companions");
   await page.getByRole("radio").last().scrollIntoViewIfNeeded();
-  await capture("habit-04-species");
+  await captureScreen("habit-04-species");
   await getButton(page, t("common.back")).click();
 
   await injectChanges(page, {
@@ -49,9 +49,9 @@ defineScreenshots("habit", async ({ page, locale, t, capture }) => {
   });
   await getButton(page, t("rewards.species.choose")).waitFor();
   await getButton(page, t("forest.today.start")).scrollIntoViewIfNeeded();
-  await capture("habit-05-species-unlocked");
+  await captureScreen("habit-05-species-unlocked");
   await getButton(page, t("rewards.counter.ready")).click();
-  await capture("habit-06-chest-ready");
+  await captureScreen("habit-06-chest-ready");
 
   // The test login has 23 shards, so 7 more unlock a companion.
   for (const [name, fruit, shards] of [
@@ -61,12 +61,12 @@ defineScreenshots("habit", async ({ page, locale, t, capture }) => {
   ] as const) {
     await injectChanges(page, { rewardClaims: [{ kind: "chest", localDate, fruit, shards, at }] });
     await page.waitForTimeout(OPENING_DURATION_MS);
-    await capture(name);
+    await captureScreen(name);
   }
   await getButton(page, t("common.done")).click();
   await openTab(page, t("common.tabs.progress"));
   await getButton(page, new RegExp(`^${t("rewards.companions")},`)).scrollIntoViewIfNeeded();
-  await capture("habit-10-progress");
+  await captureScreen("habit-10-progress");
 
   const { settings } = await readServerData(page);
   await injectChanges(page, { settings: { ...settings, hasSeenReminderOffer: false } });
@@ -75,15 +75,15 @@ defineScreenshots("habit", async ({ page, locale, t, capture }) => {
   await page.unrouteAll({ behavior: "wait" });
   await completeRound(page, { locale });
   await getButton(page, t("reminders.offer.accept")).scrollIntoViewIfNeeded();
-  await capture("habit-11-reminder-offer");
+  await captureScreen("habit-11-reminder-offer");
   // Playwright dismisses the stand-in's permission prompt unless a listener accepts it.
   await getButton(page, t("reminders.offer.accept")).click();
-  await capture("habit-12-reminder-denied");
+  await captureScreen("habit-12-reminder-denied");
   await getButton(page, t("common.done")).click();
   await openTab(page, t("common.tabs.settings"));
   await page.getByText(t("reminders.openSettings")).scrollIntoViewIfNeeded();
-  await capture("habit-13-reminders-blocked");
+  await captureScreen("habit-13-reminders-blocked");
   page.once("dialog", (dialog) => void dialog.accept());
   await page.getByRole("switch", { name: t("reminders.daily") }).click();
-  await capture("habit-14-reminders-on");
+  await captureScreen("habit-14-reminders-on");
 });

@@ -3,24 +3,24 @@ import { getButton, signInAs } from "../support/app";
 import { chooseOption, completeRound } from "../support/study";
 import { defineScreenshots } from "./capture";
 
-defineScreenshots("study", async ({ page, locale, t, capture }) => {
+defineScreenshots("study", async ({ page, locale, t, captureScreen }) => {
   await signInAs(page, "N4, day 45");
   await getButton(page, t("forest.today.start")).waitFor();
-  await capture("study-1-forest");
+  await captureScreen("study-1-forest");
   await page.getByTestId("forest-row").getByRole("button").nth(1).click();
-  await capture("study-2-tree-panel");
+  await captureScreen("study-2-tree-panel");
   await getButton(page, t("common.close")).click();
 
   await getButton(page, t("forest.today.start")).click();
   await page.getByTestId("question-prompt").waitFor();
-  await capture("study-3-question");
+  await captureScreen("study-3-question");
   await chooseOption(page, { locale });
-  await capture("study-4-correct");
+  await captureScreen("study-4-correct");
   await getButton(page, t("common.continue")).click();
   await chooseOption(page, { isCorrect: false, locale });
-  await capture("study-5-wrong");
+  await captureScreen("study-5-wrong");
   await completeRound(page, { locale });
-  await capture("study-6-summary");
+  await captureScreen("study-6-summary");
 
   const wordIds = readSnapshotWords("N4")
     .filter((word) => /^\p{Script=Han}{2}$/u.test(word.kanji ?? ""))
@@ -28,5 +28,5 @@ defineScreenshots("study", async ({ page, locale, t, capture }) => {
     .map((word) => word.id);
   await page.goto(`/study?kind=lesson&ids=${wordIds.join(",")}`);
   await getButton(page, t("study.introduce")).waitFor();
-  await capture("study-7-lesson-card");
+  await captureScreen("study-7-lesson-card");
 });

@@ -5,10 +5,10 @@ import { getButton, signInAs } from "../support/app";
 import { getForestCard, openForestCard, pressCardButton } from "../support/vip";
 import { defineScreenshots } from "./capture";
 
-defineScreenshots("vip", async ({ page, t, capture }) => {
+defineScreenshots("vip", async ({ page, t, captureScreen }) => {
   async function captureCard(forestId: ForestId, name: string) {
     await getForestCard(page, forestId).evaluate((card) => card.scrollIntoView());
-    await capture(name);
+    await captureScreen(name);
   }
 
   async function buyPlan(outcome: string) {
@@ -18,21 +18,21 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
 
   await signInAs(page, "N4, day 45");
   await getButton(page, t("common.tabs.forest")).click();
-  await capture("vip-01-forests");
+  await captureScreen("vip-01-forests");
   await captureCard("kanji", "vip-02-locked-forests");
   await openForestCard(page, "idioms");
-  await capture("vip-03-membership");
+  await captureScreen("vip-03-membership");
 
   await getButton(page, t("vip.restore")).scrollIntoViewIfNeeded();
-  await capture("vip-03-plans");
+  await captureScreen("vip-03-plans");
 
   await page.route("**/billing/verify", (route) => route.abort());
   await buyPlan("Succeed");
-  await capture("vip-04-unverified");
+  await captureScreen("vip-04-unverified");
   await page.unroute("**/billing/verify");
   await getButton(page, t("common.retry")).click();
   await getButton(page, t("vip.browse")).waitFor();
-  await capture("vip-05-member");
+  await captureScreen("vip-05-member");
   await getButton(page, t("vip.browse")).click();
 
   await pressCardButton(page, "loanwords", t("vip.download.start"));
@@ -50,12 +50,12 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
 
   await openForestCard(page, "kanji");
   await getButton(page, t("forest.today.start")).waitFor();
-  await capture("vip-08-kanji-forest");
+  await captureScreen("vip-08-kanji-forest");
   await page.getByTestId("forest-row").getByRole("button").first().click();
-  await capture("vip-09-kanji-tree");
+  await captureScreen("vip-09-kanji-tree");
   await getButton(page, t("forest.tree.lesson")).click();
   await getButton(page, t("common.continue")).waitFor();
-  await capture("vip-10-kanji-introduction");
+  await captureScreen("vip-10-kanji-introduction");
   await getButton(page, t("common.close")).click();
 
   await getButton(page, t("common.tabs.forest")).click();
@@ -63,14 +63,14 @@ defineScreenshots("vip", async ({ page, t, capture }) => {
   await page.getByTestId("forest-row").getByRole("button").first().click();
   await getButton(page, t("forest.tree.lesson")).click();
   await getButton(page, t("common.continue")).waitFor();
-  await capture("vip-11-homophone-introduction");
+  await captureScreen("vip-11-homophone-introduction");
   await getButton(page, t("common.continue")).click();
   await getButton(page, t("study.introduce")).click();
-  await capture("vip-12-homophone-question");
+  await captureScreen("vip-12-homophone-question");
 
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await page.clock.setSystemTime(Date.now() + 400 * DAY_MS);
   await page.goto("/");
   await getButton(page, t("vip.locked.renew")).waitFor();
-  await capture("vip-13-expired");
+  await captureScreen("vip-13-expired");
 });

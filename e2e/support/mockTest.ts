@@ -13,7 +13,7 @@ export async function readStoredItems(page: Page) {
   return attempt.items;
 }
 
-export async function chooseOption(
+export async function chooseTestOption(
   page: Page,
   { answerIndex, options }: AttemptItem,
   isCorrect: boolean
