@@ -34,8 +34,8 @@ const dark: Palette = {
   errorContainer: "#3A2A28",
   badge: "#2D6C96",
   onBadge: "#FFFFFF",
-  tile: "#4A4630",
-  tileEdge: "#302D1D",
+  tile: "#413D2A",
+  tileEdge: "#2B2819",
 };
 
 export const Colors = { light, dark };

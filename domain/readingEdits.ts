@@ -107,7 +107,8 @@ function listGeminationEdits(mora: Mora): ReadingEdit[] {
 }
 
 function listKanjiReadings(kanji: Kanji | undefined): string[] {
-  const nounReadings = kanji?.kunReadings.filter((reading) => !/[.-]/.test(reading)) ?? [];
+  // A longer kun reading is no plausible part of a compound: あんこころ for 安心.
+  const nounReadings = kanji?.kunReadings.filter((reading) => /^[^.-]{1,2}$/.test(reading)) ?? [];
   const onReadings = kanji?.onReadings.filter((reading) => !reading.includes("-")) ?? [];
   return [...onReadings.slice(0, 2), ...nounReadings.slice(0, 1)].map(foldKatakana);
 }

@@ -58,7 +58,7 @@ export default defineConfig({
         {
           ...SERVER_OPTIONS,
           cwd: "..",
-          command: `npx expo start dev --dev-client --localhost --port ${APP_PORT}`,
+          command: `npx expo start dev --dev-client --no-dev --localhost --port ${APP_PORT}`,
           env: { CI: "1", EXPO_OFFLINE: "1", EXPO_PUBLIC_API_URL: API_URL },
           url: APP_URL,
         },

@@ -37,7 +37,7 @@ export function GradedItem({ item, number, word }: GradedItemProps): ReactElemen
         return (
           state !== "idle" && (
             <AnswerOption key={option} state={state}>
-              <ItemText markup={option} size={18} />
+              <ItemText markup={option} size={18} isInButton />
             </AnswerOption>
           )
         );

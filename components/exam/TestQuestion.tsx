@@ -7,7 +7,6 @@ import { Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
 import type { JlptLevel } from "../../domain/content";
 import type { AttemptItem } from "../../domain/exam/attempt";
-import { joinSegmentText, parseSentence } from "../../domain/sentence";
 import { saveResponse } from "../../storage/learner/mockTests";
 import { Card } from "../card/Card";
 import { AnswerOption } from "../question/AnswerOption";
@@ -48,7 +47,7 @@ export function TestQuestion({ item, level }: TestQuestionProps): ReactElement {
         {options.map((option, optionIndex) => (
           <AnswerOption
             key={option}
-            japaneseLabel={`${optionIndex + 1} ${joinSegmentText(parseSentence(option).flat())}`}
+            isJapanese
             state={optionIndex === chosenIndex ? "selected" : "idle"}
             isChecked={optionIndex === chosenIndex}
             leading={
@@ -63,7 +62,7 @@ export function TestQuestion({ item, level }: TestQuestionProps): ReactElement {
             }
             onPress={() => chooseOption(optionIndex)}
           >
-            <ItemText markup={option} size={hasSentenceOptions ? 18 : 21} />
+            <ItemText markup={option} size={hasSentenceOptions ? 18 : 21} isInButton />
           </AnswerOption>
         ))}
       </Card>

@@ -53,11 +53,11 @@ export function ClozeBoard({ options, turn }: ClozeBoardProps): ReactElement {
       {visibleOptions.map((option) => (
         <AnswerOption
           key={joinSegmentText(option.phrase)}
-          japaneseLabel={joinSegmentText(option.phrase)}
+          isJapanese
           state={answer ? getGradedState(option.isCorrect, option === chosenOption) : "idle"}
           onPress={answer ? undefined : () => chooseOption(option)}
         >
-          <Sentence phrases={[option.phrase]} size={20} />
+          <Sentence phrases={[option.phrase]} size={20} isInButton />
         </AnswerOption>
       ))}
     </GameLayout>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Radius, Spacing } from "../../constants/Layout";
 import type { GameId } from "../../domain/learner";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { Card } from "../card/Card";
 import { Icon } from "../icon/Icon";
 import { FocusedHeading } from "../text/FocusedHeading";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 import { GameHost } from "./GameHost";
-import { useIsShortScreen } from "./useIsShortScreen";
 
 const MAX_TITLE_LENGTH = 32;
 const MAX_LARGE_JAPANESE_LENGTH = 6;

@@ -6,9 +6,9 @@ import Animated, { useAnimatedStyle } from "react-native-reanimated";
 import { Radius, Spacing } from "../../constants/Layout";
 import type { HandShape, HandThrow } from "../../domain/games/rockPaperScissors";
 import { useColors } from "../../hooks/useColors";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { HandArt } from "../art/HandArt";
 import { Text } from "../text/Text";
-import { useIsShortScreen } from "./useIsShortScreen";
 import { useKeyframes } from "./useKeyframes";
 
 /** Degrees above the horizontal: three beats of the fist before the throw, and one for the throw. */

@@ -33,7 +33,7 @@ export function TileButton({
 
   return (
     <Touchable
-      aria-label={text}
+      aria-label={phrase ? undefined : text}
       accessibilityLanguage="ja"
       accessibilityHint={hint}
       disabled={disabled}
@@ -43,7 +43,7 @@ export function TileButton({
       <Tile text={phrase ? undefined : text} state={state} size={size}>
         {phrase && (
           <View style={[styles.phrase, state === "taken" && styles.taken]}>
-            <Sentence phrases={[phrase]} size={PHRASE_TEXT_SIZE} />
+            <Sentence phrases={[phrase]} size={PHRASE_TEXT_SIZE} hasFuriganaLine isInButton />
           </View>
         )}
       </Tile>

@@ -12,7 +12,7 @@ import { TILE_GAP, useTileSize } from "./useTileSize";
 
 function FixedPhrases({ phrases = [] }: { phrases?: Phrase[] }): ReactElement[] {
   return phrases.map((phrase, index) => (
-    <Sentence key={index} phrases={[phrase]} size={PHRASE_TEXT_SIZE} />
+    <Sentence key={index} phrases={[phrase]} size={PHRASE_TEXT_SIZE} hasFuriganaLine />
   ));
 }
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 import { MIN_TOUCH_SIZE, Spacing } from "../../constants/Layout";
 import { clamp } from "../../domain/math";
-import { useIsShortScreen } from "./useIsShortScreen";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 
 export const TILE_GAP = Spacing.small;
 

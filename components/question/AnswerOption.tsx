@@ -3,10 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { ColorName } from "../../constants/Colors";
-import { Radius, Spacing } from "../../constants/Layout";
+import { MIN_TOUCH_SIZE, Radius, Spacing } from "../../constants/Layout";
 import { useColors } from "../../hooks/useColors";
+import { useIsShortScreen } from "../../hooks/useIsShortScreen";
 import { Touchable } from "../button/Touchable";
 import { Icon } from "../icon/Icon";
+
+const REGULAR_MIN_HEIGHT = 58;
 
 type OptionState = "idle" | "selected" | "correct" | "incorrect";
 
@@ -35,8 +38,8 @@ type AnswerOptionProps = {
   /** Makes the option a radio button, for a choice that can be changed. */
   isChecked?: boolean;
   leading?: ReactNode;
-  /** The text of a Japanese option. A screen reader takes the language from the button, not its children. */
-  japaneseLabel?: string;
+  /** A screen reader takes the language from the button, not from its children. */
+  isJapanese?: boolean;
   children: ReactNode;
 };
 
@@ -45,24 +48,26 @@ export function AnswerOption({
   onPress,
   isChecked,
   leading,
-  japaneseLabel,
+  isJapanese = false,
   children,
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   const { background, border, text } = OPTION_COLORS[state];
   const isMarked = state === "correct" || state === "incorrect";
-  const label = isMarked ? undefined : japaneseLabel;
+  const minHeight = useIsShortScreen() ? MIN_TOUCH_SIZE : REGULAR_MIN_HEIGHT;
   return (
     <Touchable
       testID="answer-option"
       role={isChecked === undefined ? "button" : "radio"}
       aria-checked={isChecked}
-      aria-label={label}
-      accessibilityLanguage={label && "ja"}
+      accessibilityLanguage={isJapanese && !isMarked ? "ja" : undefined}
       disabled={!onPress}
       onPress={onPress}
-      style={[styles.option, { backgroundColor: colors[background], borderColor: colors[border] }]}
+      style={[
+        styles.option,
+        { minHeight, backgroundColor: colors[background], borderColor: colors[border] },
+      ]}
     >
       {leading}
       <View style={styles.content}>{children}</View>
@@ -78,12 +83,11 @@ export function AnswerOption({
 
 const styles = StyleSheet.create({
   option: {
-    minHeight: 58,
     flexDirection: "row",
     alignItems: "center",
     gap: Spacing.small,
     paddingHorizontal: Spacing.screen,
-    paddingVertical: 6,
+    paddingVertical: 4,
     borderWidth: 2,
     borderRadius: Radius.option,
   },

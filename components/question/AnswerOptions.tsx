@@ -65,7 +65,7 @@ export function AnswerOptions({
       <AnswerOption
         key={option.text}
         state={state}
-        japaneseLabel={option.isJapanese ? option.text : undefined}
+        isJapanese={option.isJapanese}
         leading={renderLeading?.(optionIndex)}
         onPress={isGraded ? undefined : () => onChoose(option)}
       >

@@ -11,22 +11,26 @@ import { JapaneseText } from "../text/JapaneseText";
 
 const MAX_SCALE = 1.5;
 
-type SentenceProps = { phrases: Phrase[]; size?: number; underlinesTarget?: boolean };
+type RubySegmentProps = {
+  segment: Segment;
+  size: number;
+  isUnderlined: boolean;
+  hasFuriganaLine: boolean;
+};
 
 function RubySegment({
   segment,
   size,
   isUnderlined,
-}: {
-  segment: Segment;
-  size: number;
-  isUnderlined: boolean;
-}): ReactElement {
+  hasFuriganaLine,
+}: RubySegmentProps): ReactElement {
   return (
     <View style={styles.segment}>
-      <JapaneseText size={size / 2} color="foregroundMuted" maxFontSizeMultiplier={MAX_SCALE}>
-        {segment.furigana ?? " "}
-      </JapaneseText>
+      {hasFuriganaLine && (
+        <JapaneseText size={size / 2} color="foregroundMuted" maxFontSizeMultiplier={MAX_SCALE}>
+          {segment.furigana ?? " "}
+        </JapaneseText>
+      )}
       <JapaneseText
         size={size}
         color={segment.isTarget ? "accent" : "foreground"}
@@ -39,15 +43,29 @@ function RubySegment({
   );
 }
 
+type SentenceProps = {
+  phrases: Phrase[];
+  size?: number;
+  underlinesTarget?: boolean;
+  /** Set it to align a phrase without furigana with its neighbours. */
+  hasFuriganaLine?: boolean;
+  /** A screen reader then reads the text as part of the button. */
+  isInButton?: boolean;
+};
+
 /** Japanese text with furigana. Lines break between phrases. */
 export function Sentence({
   phrases,
   size = 22,
   underlinesTarget = false,
+  hasFuriganaLine = false,
+  isInButton = false,
 }: SentenceProps): ReactElement {
+  const hasFurigana = phrases.flat().some((segment) => segment.furigana);
   return (
     <View
-      accessible
+      accessible={!isInButton}
+      collapsable={false}
       role="group"
       accessibilityLanguage="ja"
       aria-label={joinSegmentText(phrases.flat())}
@@ -64,6 +82,7 @@ export function Sentence({
               segment={segment}
               size={size}
               isUnderlined={underlinesTarget && segment.isTarget}
+              hasFuriganaLine={hasFuriganaLine || hasFurigana}
             />
           ))}
         </View>

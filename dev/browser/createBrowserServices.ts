@@ -1,4 +1,3 @@
-import "./screens.css";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
 import { LogBox } from "react-native";
@@ -9,6 +8,7 @@ import { openDatabase } from "../../services/sqlDatabase";
 import { captureView } from "../../services/viewCapture";
 import { createStandIns } from "../standIns";
 import { audioFiles, audioPlayer } from "./audio";
+import { keepCoveredScreensLaidOut } from "./coveredScreens";
 import { DateTimePicker } from "./DateTimePicker";
 import { photoLibrary, sharing } from "./downloads";
 import { network } from "./network";
@@ -20,6 +20,7 @@ import { TabNavigator } from "./TabNavigator";
 LogBox.ignoreLogs([/keyboardDismissMode|keyboardShouldPersistTaps/]);
 
 export function createBrowserServices(): Services {
+  keepCoveredScreensLaidOut();
   return {
     ...createStandIns(location.hostname),
     network,

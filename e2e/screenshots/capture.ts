@@ -42,7 +42,7 @@ type Scene = {
 
 /** A browser has no system font scale, so this applies a scale of 2 within each text's own limit. */
 function enlargeText() {
-  for (const element of document.querySelectorAll<HTMLElement>("[dir=auto]")) {
+  for (const element of document.querySelectorAll<HTMLElement>("[dir=auto]:not([role=tab] *)")) {
     const fiberKey = Object.keys(element).find((key) => key.startsWith("__reactFiber"))!;
     let scale = 2;
     // The limits are props of the components between the element and its parent element.
