@@ -1,6 +1,6 @@
 import type { Plan, ProgressByWordId } from "./learner";
-import { countDaysBetween, type LocalDate } from "./localDate";
 import { calculatePace } from "./plan";
+import { countDaysBetween, type LocalDate } from "./time/localDate";
 
 type AbsenceInput = {
   plan: Plan;

@@ -1,6 +1,6 @@
 import type { DailyTotal, ReviewEvent, RewardClaim } from "./learner";
-import type { LocalDate } from "./localDate";
 import { sumBy } from "./math";
+import type { LocalDate } from "./time/localDate";
 
 export type TotalsByDate = ReadonlyMap<LocalDate, DailyTotal>;
 

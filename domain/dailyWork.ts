@@ -1,10 +1,10 @@
 import { startOfDay } from "date-fns/startOfDay";
 
 import type { Diagnosis, Plan, ProgressByWordId, Verification } from "./learner";
-import { toLocalDate } from "./localDate";
 import { calculatePace, REVIEW_BUFFER_DAYS, type Pace } from "./plan";
 import { createDuePredicate, listDueWordIds } from "./scheduling";
 import type { Activity } from "./studySession";
+import { toLocalDate } from "./time/localDate";
 
 const MIN_REVIEW_TARGET = 100;
 const REVIEW_TARGET_PER_NEW_WORD = 10;

@@ -1,8 +1,8 @@
 // The learner's records. Instants are Unix milliseconds.
 import { COMPANION_IDS, TREE_SPECIES } from "./collectibles";
 import type { ForestId, JlptLevel } from "./content";
-import type { LocalDate } from "./localDate";
 import type { Locale } from "./locale";
+import type { LocalDate } from "./time/localDate";
 
 export const REVIEW_MODES = ["reading", "meaning", "listening", "text_fallback", "game"] as const;
 export type ReviewMode = (typeof REVIEW_MODES)[number];

@@ -1,5 +1,5 @@
-import { DAY_MS } from "./duration";
 import type { ProgressByWordId } from "./learner";
+import { DAY_MS } from "./time/duration";
 
 export const MISTAKE_PERIOD_DAYS = 30;
 

@@ -1,7 +1,7 @@
 import type { JlptLevel } from "./content";
 import type { Plan } from "./learner";
-import { addDays, countDaysBetween, type LocalDate } from "./localDate";
 import { clamp } from "./math";
+import { addDays, countDaysBetween, type LocalDate } from "./time/localDate";
 
 export const REVIEW_BUFFER_DAYS = 7;
 export const MIN_DAYS_TO_EXAM = 7;

@@ -5,9 +5,9 @@ import {
   type CompanionId,
 } from "./collectibles";
 import type { RewardClaim } from "./learner";
-import type { LocalDate } from "./localDate";
 import { sumBy } from "./math";
 import type { Random } from "./random";
+import type { LocalDate } from "./time/localDate";
 
 export const CHECK_IN_FRUIT = 5;
 export const ANSWERS_PER_CHEST = 20;

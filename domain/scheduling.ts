@@ -1,8 +1,8 @@
 import { endOfDay } from "date-fns/endOfDay";
 
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "./duration";
 import type { WordProgress } from "./learner";
-import { toLocalDate } from "./localDate";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "./time/duration";
+import { toLocalDate } from "./time/localDate";
 
 export const FIRST_STAGE = 1;
 export const MAX_STAGE = 7;

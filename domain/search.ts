@@ -1,8 +1,8 @@
 import { listForms, removeMeaningNotes, type Word } from "./content";
-import { decomposeHangul } from "./hangul";
-import { foldKatakana, foldTypography } from "./japaneseText";
 import type { Locale } from "./locale";
-import { listParticleReadings } from "./readingEdits";
+import { listParticleReadings } from "./questions/readingEdits";
+import { decomposeHangul } from "./text/hangul";
+import { foldKatakana, foldTypography } from "./text/japaneseText";
 import {
   completeLastSyllable,
   expandLongVowels,
@@ -10,7 +10,7 @@ import {
   isKanaReading,
   listKanaCandidates,
   type SyllableCompletion,
-} from "./romaji";
+} from "./text/romaji";
 
 /** Encloses each term of a search text. Normalization removes it from every term and query. */
 export const TERM_SEPARATOR = "\n";

@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween } from "./localDate";
+import { addDays, countDaysBetween } from "./time/localDate";
 
 /**
  * Counts the consecutive days with a review that end today, or yesterday while today has none.

@@ -1,5 +1,5 @@
-import { foldKatakana, foldTypography, KANJI_CLASS } from "./japaneseText";
-import { expandLongVowels, foldRomajiHomographs, listKanaCandidates } from "./romaji";
+import { foldKatakana, foldTypography, KANJI_CLASS } from "./text/japaneseText";
+import { expandLongVowels, foldRomajiHomographs, listKanaCandidates } from "./text/romaji";
 
 export const MAX_TYPED_ANSWER_LENGTH = 100;
 

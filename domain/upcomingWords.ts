@@ -1,6 +1,6 @@
-import { DAY_MS } from "./duration";
 import { listForestWordIds, type PersonalForest } from "./personalForest";
 import { listDueWordIds } from "./scheduling";
+import { DAY_MS } from "./time/duration";
 
 const LOOKAHEAD_DAYS = 7;
 const MAX_UPCOMING_REVIEWS = 400;

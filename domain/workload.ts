@@ -1,10 +1,10 @@
 import { startOfDay } from "date-fns/startOfDay";
 
-import { DAY_MS } from "./duration";
 import type { WordProgress } from "./learner";
 import { sumBy } from "./math";
 import type { Pace } from "./plan";
 import { FIRST_STAGE, getNextStage, getStageIntervalMs } from "./scheduling";
+import { DAY_MS } from "./time/duration";
 
 const EXPECTED_ACCURACY = 0.88;
 const SECONDS_PER_REVIEW = 6;

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { expect, test } from "@playwright/test";
 
-import { addDays, toLocalDate } from "../domain/localDate";
+import { addDays, toLocalDate } from "../domain/time/localDate";
 import { createI18n } from "../locales";
 import { getButton, readLatestMail, readServerData } from "./support/app";
 import { chooseOption, completeRound } from "./support/study";

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../contexts/LearnerContext";
 import { useServices } from "../contexts/ServicesContext";
-import { parseTimeOfDay } from "../domain/timeOfDay";
+import { parseTimeOfDay } from "../domain/time/timeOfDay";
 import { returnToForest } from "./navigation";
 import { useReminders } from "./useReminders";
 

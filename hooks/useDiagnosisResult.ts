@@ -2,8 +2,8 @@ import {
   classifyLevelAsUnknown,
   classifyWords,
   type WordClassification,
-} from "../domain/diagnosisEstimate";
-import { listDiagnosisLevels, type LevelWordIds } from "../domain/diagnosisSampling";
+} from "../domain/diagnosis/estimate";
+import { listDiagnosisLevels, type LevelWordIds } from "../domain/diagnosis/sampling";
 import type { DiagnosisDraft } from "../storage/learner/deviceValues";
 import { useContentIndex } from "./useContentQuery";
 

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../contexts/LocaleContext";
-import { roundDuration } from "../domain/duration";
-import { parseLocalDate, type LocalDate } from "../domain/localDate";
+import { roundDuration } from "../domain/time/duration";
+import { parseLocalDate, type LocalDate } from "../domain/time/localDate";
 
 const FULL_DATE: Intl.DateTimeFormatOptions = { year: "numeric", month: "short", day: "numeric" };
 export const MONTH_AND_DAY: Intl.DateTimeFormatOptions = { month: "short", day: "numeric" };

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
 import { useLearner } from "../contexts/LearnerContext";
-import { MINUTE_MS } from "../domain/duration";
+import { MINUTE_MS } from "../domain/time/duration";
 
 /** Returns the current time, renewed on each full minute, on focus and on return to the app. */
 export function useNow(): number {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { AppState } from "react-native";
 
 import { useServices } from "../contexts/ServicesContext";
-import type { TimeOfDay } from "../domain/timeOfDay";
+import type { TimeOfDay } from "../domain/time/timeOfDay";
 import { useSettings } from "./useSettings";
 
 const DEFAULT_REMINDER_TIME = "20:00";

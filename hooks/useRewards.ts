@@ -1,7 +1,7 @@
 import { useLearner } from "../contexts/LearnerContext";
 import { calculateFruit } from "../domain/dailyTotals";
-import { toLocalDate } from "../domain/localDate";
 import { countShards, getChestState, getClaimKey, type ChestState } from "../domain/rewards";
+import { toLocalDate } from "../domain/time/localDate";
 import { useDailyTotals } from "./useLearnerData";
 import { useNow } from "./useNow";
 import { useSnapshot } from "./useSnapshot";

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from "../domain/duration";
+import { MINUTE_MS, SECOND_MS } from "../domain/time/duration";
 import { Observable } from "../storage/Observable";
 
 /** Batches the answers of a round into a few requests. */

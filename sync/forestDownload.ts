@@ -2,7 +2,7 @@ import type { ApiClient } from "../api/client";
 import { ConnectionError } from "../api/errors";
 import { chunkItems } from "../domain/chunk";
 import type { ThemedForestId } from "../domain/content";
-import { listKanji } from "../domain/japaneseText";
+import { listKanji } from "../domain/text/japaneseText";
 import { listGroupWordIds } from "../domain/themed/groups";
 import type { AudioFiles } from "../services/audioFiles";
 import type { SqlDatabase } from "../services/sqlDatabase";

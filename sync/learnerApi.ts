@@ -1,5 +1,5 @@
 import { createApiClient, type ApiClient, type ApiClientOptions } from "../api/client";
-import { selectClockOffset } from "../domain/clock";
+import { selectClockOffset } from "../domain/time/clock";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
 
 /** Creates a client that keeps the clock of `store` in step with the server's. */

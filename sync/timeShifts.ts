@@ -1,6 +1,6 @@
 // How each kind of record moves when the clock that wrote it turns out to be wrong.
 import type { WordProgress } from "../domain/learner";
-import { parseLocalDate, toLocalDate, type LocalDate } from "../domain/localDate";
+import { parseLocalDate, toLocalDate, type LocalDate } from "../domain/time/localDate";
 
 export type TimeShift<Item> = {
   getTime: (record: Item) => number;

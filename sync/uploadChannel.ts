@@ -1,6 +1,6 @@
 import type { BatchResult } from "../api/schema.generated";
 import { chunkItems } from "../domain/chunk";
-import { correctTimestamp } from "../domain/clock";
+import { correctTimestamp } from "../domain/time/clock";
 import type { LearnerStore } from "../storage/learner/LearnerStore";
 import type { RecordCollection } from "../storage/learner/RecordCollection";
 import type { TimeShift } from "./timeShifts";

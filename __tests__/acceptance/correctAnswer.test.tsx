@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { launchLearner, pressButton, waitForSync } from "../support/app";
 import { createProgress } from "../support/fixtures";
 import { findN5Word } from "../support/seedLearner";

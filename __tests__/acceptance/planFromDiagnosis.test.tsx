@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { readSnapshotWords } from "../../dev/node/contentSnapshot";
-import { addDays, parseLocalDate } from "../../domain/localDate";
+import { addDays, parseLocalDate } from "../../domain/time/localDate";
 import {
   confirmPicker,
   createTestContext,

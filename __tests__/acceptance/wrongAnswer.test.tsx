@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "../../domain/duration";
+import { MINUTE_MS } from "../../domain/time/duration";
 import { advanceTime, launchLearner, pressButton } from "../support/app";
 import { createProgress } from "../support/fixtures";
 import { findN5Word } from "../support/seedLearner";

@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { listInstalledPacks } from "../../storage/content/packs";
 import { loadSession } from "../../storage/deviceState";
 import {

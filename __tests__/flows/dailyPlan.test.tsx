@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { DAY_MS } from "../../domain/duration";
-import { addDays } from "../../domain/localDate";
+import { DAY_MS } from "../../domain/time/duration";
+import { addDays } from "../../domain/time/localDate";
 import {
   killApp,
   launchApp,

@@ -2,7 +2,7 @@ import { runInThisContext } from "node:vm";
 
 import { act, screen } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "../../domain/duration";
+import { MINUTE_MS } from "../../domain/time/duration";
 import { getStudyHref } from "../../hooks/navigation";
 import { CATALOGS } from "../../locales";
 import {

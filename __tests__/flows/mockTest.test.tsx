@@ -1,6 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { MINUTE_MS } from "../../domain/duration";
+import { MINUTE_MS } from "../../domain/time/duration";
 import {
   advanceTime,
   createLearnerContext,

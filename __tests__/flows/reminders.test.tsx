@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
-import { DAY_MS } from "../../domain/duration";
 import type { Settings } from "../../domain/learner";
+import { DAY_MS } from "../../domain/time/duration";
 import { CATALOGS } from "../../locales";
 import { reminders } from "../../services/reminders";
 import {

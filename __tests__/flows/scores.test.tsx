@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { launchLearner, navigateTo, pressButton } from "../support/app";
 import { createMockTest, createProgress, createWordIds, NOW, TODAY } from "../support/fixtures";
 import type { LearnerSeed } from "../support/seedLearner";

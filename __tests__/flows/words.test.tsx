@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { readSnapshotForest } from "../../dev/node/contentSnapshot";
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { installStagedWords, stageWords } from "../../storage/content/wordInstallation";
 import {
   createLearnerContext,

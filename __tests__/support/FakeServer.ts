@@ -7,8 +7,8 @@ import {
   readSnapshotWords,
 } from "../../dev/node/contentSnapshot";
 import { THEMED_FOREST_IDS, type JlptLevel, type Word } from "../../domain/content";
-import { MINUTE_MS } from "../../domain/duration";
 import type { Locale } from "../../domain/locale";
+import { MINUTE_MS } from "../../domain/time/duration";
 import { FakeAccount, isNewer } from "./FakeAccount";
 
 export const SIGN_IN_CODE = "123456";

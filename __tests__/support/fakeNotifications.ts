@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 
 import type * as Notifications from "expo-notifications";
 
-import { toLocalDate } from "../../domain/localDate";
-import { toTimeOfDay } from "../../domain/timeOfDay";
+import { toLocalDate } from "../../domain/time/localDate";
+import { toTimeOfDay } from "../../domain/time/timeOfDay";
 
 export const AndroidImportance: Pick<typeof Notifications.AndroidImportance, "NONE" | "DEFAULT"> = {
   NONE: 2,

@@ -1,7 +1,7 @@
 import type { Word } from "../../domain/content";
-import { DAY_MS } from "../../domain/duration";
 import type { MockTest, Plan, ReviewEvent, RewardClaim, WordProgress } from "../../domain/learner";
-import { addDays, parseLocalDate } from "../../domain/localDate";
+import { DAY_MS } from "../../domain/time/duration";
+import { addDays, parseLocalDate } from "../../domain/time/localDate";
 
 /** Monday 11 January 2027, 10:00 in the tests' time zone. */
 export const NOW = new Date("2027-01-11T10:00:00+01:00").getTime();

@@ -1,7 +1,7 @@
 import { screen, within } from "@testing-library/react-native";
 
 import type { ForestId } from "../../domain/content";
-import { MINUTE_MS } from "../../domain/duration";
+import { MINUTE_MS } from "../../domain/time/duration";
 import { createLearnerContext, launchApp, navigateTo, pressElement } from "./app";
 import { NOW } from "./fixtures";
 import type { LearnerSeed } from "./seedLearner";

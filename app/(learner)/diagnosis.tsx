@@ -6,7 +6,7 @@ import { StackScreen } from "../../components/screen/StackScreen";
 import { ContentGate } from "../../components/status/ContentGate";
 import { QueryStatus } from "../../components/status/QueryStatus";
 import { isJlptLevel, type JlptLevel } from "../../domain/content";
-import { listDiagnosisLevels } from "../../domain/diagnosisSampling";
+import { listDiagnosisLevels } from "../../domain/diagnosis/sampling";
 import { READ_ONCE, useContentQuery } from "../../hooks/useContentQuery";
 import { listDiagnosisPackIds } from "../../storage/content/packs";
 import { readLevelWords } from "../../storage/content/words";

@@ -11,7 +11,7 @@ import { LevelSection } from "../../components/stats/LevelSection";
 import { StageChart } from "../../components/stats/StageChart";
 import { StreakSection } from "../../components/stats/StreakSection";
 import { QueryStatus } from "../../components/status/QueryStatus";
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import { useContentIndex } from "../../hooks/useContentQuery";
 import { useDailyTotals } from "../../hooks/useLearnerData";
 import { useNow } from "../../hooks/useNow";

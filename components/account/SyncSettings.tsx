@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
-import { MINUTE_MS } from "../../domain/duration";
+import { MINUTE_MS } from "../../domain/time/duration";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useNow } from "../../hooks/useNow";
 import { useSnapshot } from "../../hooks/useSnapshot";

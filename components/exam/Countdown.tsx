@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 
 import { Radius, Spacing } from "../../constants/Layout";
 import { useLearner } from "../../contexts/LearnerContext";
-import { formatMinutesAndSeconds, MINUTE_MS } from "../../domain/duration";
 import { getRemainingMs } from "../../domain/exam/attempt";
+import { formatMinutesAndSeconds, MINUTE_MS } from "../../domain/time/duration";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useColors } from "../../hooks/useColors";
 import { useSnapshot } from "../../hooks/useSnapshot";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { GAP_TEXT, parseSentence } from "../../domain/sentence";
+import { GAP_TEXT, parseSentence } from "../../domain/text/sentence";
 import { Sentence } from "../word/Sentence";
 
 type ItemTextProps = { markup: string; size: number; isInButton?: boolean };

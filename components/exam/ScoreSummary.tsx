@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { formatMinutesAndSeconds, SECOND_MS } from "../../domain/duration";
 import type { Attempt } from "../../domain/exam/attempt";
 import { getGoalScore, hasReachedGoal, isAnsweredCorrectly } from "../../domain/exam/scoring";
 import type { MockTest } from "../../domain/learner";
+import { formatMinutesAndSeconds, SECOND_MS } from "../../domain/time/duration";
 import { openScoreCard } from "../../hooks/navigation";
 import { useAppearance } from "../../hooks/useAppearance";
 import { usePlan } from "../../hooks/useLearnerData";

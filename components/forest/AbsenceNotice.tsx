@@ -5,7 +5,7 @@ import { useLearner } from "../../contexts/LearnerContext";
 import { findPaceBeforeAbsence } from "../../domain/absence";
 import type { DailyWork } from "../../domain/dailyWork";
 import type { Plan } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import { useAppearance } from "../../hooks/useAppearance";
 import { useDailyTotals, usePersonalForestWordIds, useProgress } from "../../hooks/useLearnerData";
 import { useNow } from "../../hooks/useNow";

@@ -3,7 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { formatMeanings, getSpelling } from "../../domain/content";
 import type { ClozeOption } from "../../domain/games/sentenceItems";
-import { GAP_TEXT, joinSegmentText, parseSentence, replaceTarget } from "../../domain/sentence";
+import {
+  GAP_TEXT,
+  joinSegmentText,
+  parseSentence,
+  replaceTarget,
+} from "../../domain/text/sentence";
 import { Card } from "../card/Card";
 import { AnswerOption, getGradedState } from "../question/AnswerOption";
 import { UnknownAnswerButton } from "../question/QuestionActions";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import type { Word } from "../../domain/content";
-import { parseSentence } from "../../domain/sentence";
+import { parseSentence } from "../../domain/text/sentence";
 import { Sentence } from "../word/Sentence";
 import { CompactWordCard } from "../word/WordRecap";
 

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from "react";
 
 import { formatMeanings, type Word } from "../../domain/content";
 import { getHandShape, resolveThrow } from "../../domain/games/rockPaperScissors";
-import type { Question, QuestionOption } from "../../domain/question";
+import type { Question, QuestionOption } from "../../domain/questions/question";
 import { HandArt } from "../art/HandArt";
 import { AnswerOptions } from "../question/AnswerOptions";
 import { UnknownAnswerButton } from "../question/QuestionActions";

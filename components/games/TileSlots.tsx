@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, Spacing } from "../../constants/Layout";
 import type { PuzzleTile, TilePuzzle } from "../../domain/games/tilePuzzle";
-import type { Phrase } from "../../domain/sentence";
+import type { Phrase } from "../../domain/text/sentence";
 import { Tile } from "../tile/Tile";
 import { Sentence } from "../word/Sentence";
 import { PHRASE_TEXT_SIZE, TileButton } from "./TileButton";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Radius, Spacing } from "../../constants/Layout";
 import { useLocale } from "../../contexts/LocaleContext";
 import type { Kanji } from "../../domain/content";
-import { findNativeReadings, formatKunReadings } from "../../domain/kanjiReadings";
+import { findNativeReadings, formatKunReadings } from "../../domain/text/kanjiReadings";
 import { Card } from "../card/Card";
 import { DividedRows } from "../list-group/ListGroup";
 import { JapaneseText } from "../text/JapaneseText";

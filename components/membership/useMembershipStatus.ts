@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useIsVip } from "../../hooks/useLearnerData";
 import { useSnapshot } from "../../hooks/useSnapshot";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Radius, RESULT_RING_SIZE, Spacing } from "../../constants/Layout";
-import { shouldSuggestBeginnerPath } from "../../domain/diagnosisEstimate";
+import { shouldSuggestBeginnerPath } from "../../domain/diagnosis/estimate";
 import { useDiagnosisResult } from "../../hooks/useDiagnosisResult";
 import { useStudyPath } from "../../hooks/useStudyPath";
 import type { DiagnosisDraft } from "../../storage/learner/deviceValues";

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { addDays, parseLocalDate, toLocalDate, type LocalDate } from "../../domain/localDate";
 import { MAX_DAYS_TO_EXAM, MIN_DAYS_TO_EXAM, suggestExamDates } from "../../domain/plan";
+import { addDays, parseLocalDate, toLocalDate, type LocalDate } from "../../domain/time/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { ChipGroup, type Chip } from "../form/ChipGroup";
 

@@ -6,7 +6,6 @@ import { fallback, parse } from "valibot";
 
 import type { JlptLevel } from "../../domain/content";
 import type { Plan } from "../../domain/learner";
-import { toLocalDate, type LocalDate } from "../../domain/localDate";
 import {
   calculatePace,
   DEFAULT_NEW_PER_DAY,
@@ -18,6 +17,7 @@ import {
   PASS_SCORES,
   suggestExamDates,
 } from "../../domain/plan";
+import { toLocalDate, type LocalDate } from "../../domain/time/localDate";
 import { useProgress } from "../../hooks/useLearnerData";
 import { useNow } from "../../hooks/useNow";
 import type { PlanInput } from "../../storage/learner/profile";

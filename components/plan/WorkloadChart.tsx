@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Path, Svg } from "react-native-svg";
 
 import { Spacing } from "../../constants/Layout";
-import { addDays, type LocalDate } from "../../domain/localDate";
+import { addDays, type LocalDate } from "../../domain/time/localDate";
 import type { DailyWorkload } from "../../domain/workload";
 import { useColors } from "../../hooks/useColors";
 import { MONTH_AND_DAY, useFormatters } from "../../hooks/useFormatters";

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { toLocalDate } from "../../domain/localDate";
 import { REVIEW_BUFFER_DAYS, type Pace } from "../../domain/plan";
+import { toLocalDate } from "../../domain/time/localDate";
 import { calculateMeanReviewCount, estimateMinutes, estimateWorkload } from "../../domain/workload";
 import { useProgress } from "../../hooks/useLearnerData";
 import { Card } from "../card/Card";

@@ -15,7 +15,6 @@ import {
 } from "valibot";
 
 import type { Plan } from "../../domain/learner";
-import { countDaysBetween, type LocalDate } from "../../domain/localDate";
 import {
   MAX_NEW_PER_DAY,
   MAX_SCORE,
@@ -23,6 +22,7 @@ import {
   MIN_GOAL_SCORE,
   MIN_NEW_PER_DAY,
 } from "../../domain/plan";
+import { countDaysBetween, type LocalDate } from "../../domain/time/localDate";
 import { typedTextSchema } from "../form/typedText";
 
 export type PlanFormValues = {

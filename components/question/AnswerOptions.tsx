@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import type { ColorName } from "../../constants/Colors";
 import { splitMorae } from "../../domain/beginner/kana";
-import type { QuestionOption } from "../../domain/question";
+import type { QuestionOption } from "../../domain/questions/question";
 import { JapaneseText } from "../text/JapaneseText";
 import { Text } from "../text/Text";
 import { AnswerOption, getGradedState, OPTION_COLORS } from "./AnswerOption";

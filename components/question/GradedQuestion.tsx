@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from "react";
 
 import type { ReviewMode } from "../../domain/learner";
-import type { Question, QuestionOption } from "../../domain/question";
+import type { Question, QuestionOption } from "../../domain/questions/question";
 import { useGradeFeedback } from "../../hooks/useGradeFeedback";
 import { AnswerOptions } from "./AnswerOptions";
 import { GradedActions, UnknownAnswerButton } from "./QuestionActions";

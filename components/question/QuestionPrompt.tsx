@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Question } from "../../domain/question";
+import type { Question } from "../../domain/questions/question";
 import { KanaHints } from "../beginner/KanaHints";
 import { Button } from "../button/Button";
 import { FocusedHeading } from "../text/FocusedHeading";

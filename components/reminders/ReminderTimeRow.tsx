@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLocale } from "../../contexts/LocaleContext";
 import { useServices } from "../../contexts/ServicesContext";
-import { parseTimeOfDay, toTimeOfDay, type TimeOfDay } from "../../domain/timeOfDay";
+import { parseTimeOfDay, toTimeOfDay, type TimeOfDay } from "../../domain/time/timeOfDay";
 import { ListRow } from "../list-group/ListRow";
 
 type ReminderTimeRowProps = { time: TimeOfDay; onChange: (time: TimeOfDay) => void };

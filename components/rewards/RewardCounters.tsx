@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
-import { toLocalDate } from "../../domain/localDate";
 import { sumBy } from "../../domain/math";
 import { ANSWERS_PER_CHEST } from "../../domain/rewards";
 import { calculateStreak } from "../../domain/streak";
+import { toLocalDate } from "../../domain/time/localDate";
 import { useFormatters } from "../../hooks/useFormatters";
 import { useDailyTotals } from "../../hooks/useLearnerData";
 import { useNow } from "../../hooks/useNow";

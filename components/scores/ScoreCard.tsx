@@ -6,7 +6,7 @@ import { Radius, Spacing } from "../../constants/Layout";
 import { FontFamily } from "../../constants/Type";
 import { measureForest } from "../../domain/exam/forestSize";
 import type { MockTest } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import { useColors } from "../../hooks/useColors";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePersonalForestWordIds, useProgress } from "../../hooks/useLearnerData";

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { hasReachedGoal } from "../../domain/exam/scoring";
 import type { MockTest } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import { openScoreCard } from "../../hooks/navigation";
 import { useFormatters } from "../../hooks/useFormatters";
 import { usePlan } from "../../hooks/useLearnerData";

@@ -2,8 +2,8 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { TotalsByDate } from "../../domain/dailyTotals";
-import { countDaysBetween, type LocalDate } from "../../domain/localDate";
 import { summarizeAccuracy } from "../../domain/stats/accuracy";
+import { countDaysBetween, type LocalDate } from "../../domain/time/localDate";
 import { MONTH_AND_DAY, useFormatters } from "../../hooks/useFormatters";
 import { Card } from "../card/Card";
 import { Metrics } from "../card/Metrics";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { parseLocalDate, type LocalDate } from "../../domain/localDate";
 import { FORECAST_DAY_COUNT, forecastReviews } from "../../domain/stats/forecast";
+import { parseLocalDate, type LocalDate } from "../../domain/time/localDate";
 import { MONTH_AND_DAY, useFormatters } from "../../hooks/useFormatters";
 import { useProgress } from "../../hooks/useLearnerData";
 import { useWordAvailability } from "../../hooks/useWordAvailability";

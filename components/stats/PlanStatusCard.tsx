@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { countCompleteUnits } from "../../domain/beginner/courseProgress";
 import type { JlptLevel } from "../../domain/content";
-import { addDays, toLocalDate } from "../../domain/localDate";
 import { getPlanStatus } from "../../domain/stats/planStatus";
+import { addDays, toLocalDate } from "../../domain/time/localDate";
 import { useTrackedUnits } from "../../hooks/useBeginnerCourse";
 import { useDailyWork } from "../../hooks/useDailyWork";
 import { useFormatters } from "../../hooks/useFormatters";

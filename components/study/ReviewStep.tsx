@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
 
 import { useLearner } from "../../contexts/LearnerContext";
-import { buildItemQuestion, type ItemQuestionSource } from "../../domain/itemQuestion";
 import type { ReviewMode } from "../../domain/learner";
+import { buildItemQuestion, type ItemQuestionSource } from "../../domain/questions/itemQuestion";
 import { isKanaItem, type StudyItem } from "../../domain/studyItem";
 import type { AnswerOutcome } from "../../domain/studySession";
 import { useAnswerRecorder } from "../../hooks/useAnswerRecorder";

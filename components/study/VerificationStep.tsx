@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 
 import { useLearner } from "../../contexts/LearnerContext";
 import type { Word } from "../../domain/content";
+import { buildWordQuestion, type QuestionSource } from "../../domain/questions/wordQuestion";
 import type { AnswerOutcome } from "../../domain/studySession";
-import { buildWordQuestion, type QuestionSource } from "../../domain/wordQuestion";
 import { recordVerification } from "../../storage/learner/profile";
 import { GradedQuestion } from "../question/GradedQuestion";
 import { Text } from "../text/Text";

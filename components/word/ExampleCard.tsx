@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Spacing } from "../../constants/Layout";
 import { romanizeSentence } from "../../domain/beginner/romanization";
 import type { Word } from "../../domain/content";
-import { parseSentence } from "../../domain/sentence";
+import { parseSentence } from "../../domain/text/sentence";
 import { Card } from "../card/Card";
 import { Text } from "../text/Text";
 import { Sentence } from "./Sentence";

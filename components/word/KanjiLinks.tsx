@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
-import { listKanji } from "../../domain/japaneseText";
+import { listKanji } from "../../domain/text/japaneseText";
 import { useContentQuery } from "../../hooks/useContentQuery";
 import { readKanji } from "../../storage/content/kanji";
 import { Touchable } from "../button/Touchable";

@@ -6,7 +6,7 @@ import {
   listTargetSegments,
   type Phrase,
   type Segment,
-} from "../../domain/sentence";
+} from "../../domain/text/sentence";
 import { JapaneseText } from "../text/JapaneseText";
 
 const MAX_SCALE = 1.5;

@@ -6,7 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Radius, Spacing } from "../../constants/Layout";
 import type { Word } from "../../domain/content";
-import { SECOND_MS } from "../../domain/duration";
+import { SECOND_MS } from "../../domain/time/duration";
 import { useColors } from "../../hooks/useColors";
 import { useContentQuery } from "../../hooks/useContentQuery";
 import { useProgress } from "../../hooks/useLearnerData";

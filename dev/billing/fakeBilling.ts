@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from "../../domain/duration";
+import { DAY_MS, MINUTE_MS, SECOND_MS } from "../../domain/time/duration";
 import type { StoreTransaction } from "../../modules/store-billing";
 import type { Billing, BillingPlan } from "../../services/billing";
 import type { KeyValueStorage } from "../../services/keyValueStorage";

@@ -1,11 +1,11 @@
 import type { JlptLevel } from "../../domain/content";
-import { DAY_MS } from "../../domain/duration";
 import type { MockTest, RewardClaim, WordProgress } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
 import type { Locale } from "../../domain/locale";
 import { MAX_SCORE, REVIEW_BUFFER_DAYS } from "../../domain/plan";
 import type { Random } from "../../domain/random";
 import { applyAnswer, listDueWordIds } from "../../domain/scheduling";
+import { DAY_MS } from "../../domain/time/duration";
+import { toLocalDate } from "../../domain/time/localDate";
 import type { LearnerStore } from "../../storage/learner/LearnerStore";
 import { saveDiagnosis, saveSettings } from "../../storage/learner/profile";
 import type { OutboxEvent } from "../../storage/learner/tupleCodecs";

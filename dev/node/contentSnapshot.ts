@@ -7,7 +7,7 @@ import { join } from "node:path";
 import type { ForestContent, WordPage } from "../../api/schema.generated";
 import type { ExamItem, JlptLevel, Kanji, Word } from "../../domain/content";
 import type { Locale } from "../../domain/locale";
-import type { KanjiByCharacter } from "../../domain/readingEdits";
+import type { KanjiByCharacter } from "../../domain/questions/readingEdits";
 import type { SharedForestId } from "../../storage/content/packs";
 
 const SERVER_DIRECTORY = join(__dirname, "../../server");

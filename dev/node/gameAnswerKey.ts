@@ -8,7 +8,7 @@ import {
   listTargetSegments,
   parseSentence,
   replaceTarget,
-} from "../../domain/sentence";
+} from "../../domain/text/sentence";
 import { listAllWords } from "./answerKey";
 
 type GamePrompt = { translation: string | undefined; japanese: string | undefined };

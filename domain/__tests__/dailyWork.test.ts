@@ -7,8 +7,8 @@ import {
   TODAY,
 } from "../../__tests__/support/fixtures";
 import { planDailyWork, selectNextActivity } from "../dailyWork";
-import { DAY_MS } from "../duration";
-import { addDays } from "../localDate";
+import { DAY_MS } from "../time/duration";
+import { addDays } from "../time/localDate";
 
 const FOREST_IDS = createWordIds(600);
 const KNOWN_IDS = createWordIds(100, 1001);

@@ -1,6 +1,6 @@
 import { createProgress, indexByWordId, NOW } from "../../__tests__/support/fixtures";
-import { DAY_MS } from "../duration";
 import { listMistakeIds } from "../mistakes";
+import { DAY_MS } from "../time/duration";
 
 test("a mistake is listed for 30 days", () => {
   const progress = indexByWordId([

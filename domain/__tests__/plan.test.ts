@@ -1,7 +1,7 @@
 import { createProgress, NOW, TODAY } from "../../__tests__/support/fixtures";
-import { addDays, countDaysBetween } from "../localDate";
 import { sumBy } from "../math";
 import { calculateNewWordsPerDay, calculatePace, suggestExamDates } from "../plan";
+import { addDays, countDaysBetween } from "../time/localDate";
 import { estimateWorkload } from "../workload";
 
 test.each([

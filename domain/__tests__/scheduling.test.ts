@@ -1,6 +1,6 @@
 import { createProgress, NOW, TODAY } from "../../__tests__/support/fixtures";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../duration";
 import { applyAnswer, createDuePredicate, listDueWordIds } from "../scheduling";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../time/duration";
 
 const CORRECT = { wordId: "w1", isCorrect: true };
 const WRONG = { wordId: "w1", isCorrect: false };

@@ -2,13 +2,13 @@ import { listAllWords } from "../../dev/node/answerKey";
 import { romanizeKana } from "../beginner/romanization";
 import { listForms, type Word } from "../content";
 import { LOCALES, type Locale } from "../locale";
-import { completeLastSyllable } from "../romaji";
 import {
   createSearchText,
   MAX_QUERY_LENGTH,
   normalizeSearchText,
   parseSearchQuery,
 } from "../search";
+import { completeLastSyllable } from "../text/romaji";
 
 function listUnmatchedInputs(locale: Locale, listInputs: (word: Word) => string[]) {
   return listAllWords(locale).flatMap((word) => {

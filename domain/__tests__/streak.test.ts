@@ -1,5 +1,5 @@
-import { toLocalDate } from "../localDate";
 import { calculateBestStreak, calculateStreak } from "../streak";
+import { toLocalDate } from "../time/localDate";
 
 const REVIEW_DATES = ["2026-12-28", "2026-12-30", "2026-12-31", "2027-01-01"];
 

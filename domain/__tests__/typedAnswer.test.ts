@@ -3,7 +3,7 @@ import { toKatakana, toRomaji } from "wanakana";
 import { listAllWords } from "../../dev/node/answerKey";
 import { romanizeKana } from "../beginner/romanization";
 import { listReadings } from "../content";
-import { foldKatakana } from "../japaneseText";
+import { foldKatakana } from "../text/japaneseText";
 import { gradeTypedAnswer } from "../typedAnswer";
 
 test.each([

@@ -1,9 +1,9 @@
 import { startOfDay } from "date-fns/startOfDay";
 
 import type { ProgressByWordId } from "../learner";
-import { toLocalDate, type LocalDate } from "../localDate";
 import { listDueWordIds } from "../scheduling";
 import type { Activity } from "../studySession";
+import { toLocalDate, type LocalDate } from "../time/localDate";
 import { listItemIds, type CourseUnit } from "./course";
 
 /** The date on which each unit was first completed on this device, by unit id. */

@@ -1,5 +1,5 @@
 import type { KanaItem } from "../content";
-import { OPTION_COUNT, type Question, type QuestionOption } from "../question";
+import { OPTION_COUNT, type Question, type QuestionOption } from "../questions/question";
 import { pickRandom, shuffleItems, type Random } from "../random";
 import type { KanaDrill } from "../studySession";
 import {

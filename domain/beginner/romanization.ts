@@ -1,7 +1,7 @@
 import { toRomaji } from "wanakana";
 
-import { foldKatakana } from "../japaneseText";
-import { joinSegmentText, parseSentence } from "../sentence";
+import { foldKatakana } from "../text/japaneseText";
+import { joinSegmentText, parseSentence } from "../text/sentence";
 
 /** wanakana reads these small kana as full-size ones: "tei" for てぃ. */
 const FOREIGN_SOUNDS = {

@@ -1,5 +1,5 @@
 import type { JlptLevel } from "../content";
-import { MINUTE_MS } from "../duration";
+import { MINUTE_MS } from "../time/duration";
 import type { TestItem } from "./testItem";
 
 export const TEST_DURATION_MINUTES = 20;

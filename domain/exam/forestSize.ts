@@ -1,5 +1,5 @@
 import type { ProgressByWordId } from "../learner";
-import type { LocalDate } from "../localDate";
+import type { LocalDate } from "../time/localDate";
 import { groupIntoTrees } from "../tree";
 
 type ForestSize = { treeCount: number; wordCount: number };

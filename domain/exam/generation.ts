@@ -1,8 +1,8 @@
 import type { ExamItem, JlptLevel, Kanji, Word } from "../content";
-import { KANJI_CLASS } from "../japaneseText";
-import { createKanjiReadingIndex } from "../kanjiDistractors";
+import { createKanjiReadingIndex } from "../questions/kanjiDistractors";
 import { iterateRandomly, shuffleItems, type Random } from "../random";
-import { joinSegmentText, listTargetSegments, parseSentence } from "../sentence";
+import { KANJI_CLASS } from "../text/japaneseText";
+import { joinSegmentText, listTargetSegments, parseSentence } from "../text/sentence";
 import {
   draftContextItem,
   draftExamItem,

@@ -1,14 +1,14 @@
 import type { ExamItem, Word } from "../content";
-import { listKanji } from "../japaneseText";
-import { createPhoneticDistractors } from "../phoneticDistractors";
+import { createPhoneticDistractors } from "../questions/phoneticDistractors";
+import type { QuestionSource } from "../questions/wordQuestion";
+import { listKanji } from "../text/japaneseText";
 import {
   GAP_TEXT,
   joinSegmentReadings,
   joinSegmentText,
   listTargetSegments,
   parseSentence,
-} from "../sentence";
-import type { QuestionSource } from "../wordQuestion";
+} from "../text/sentence";
 import { createSpellingDistractors, type SpellingSource } from "./spellingDistractors";
 import { isElementaryLevel, type ItemDraft } from "./testItem";
 

@@ -1,8 +1,8 @@
 import type { JlptLevel } from "../content";
-import { SECOND_MS } from "../duration";
 import type { MockTest, Plan } from "../learner";
 import { sumBy } from "../math";
 import { PASS_SCORES } from "../plan";
+import { SECOND_MS } from "../time/duration";
 import {
   getRemainingMs,
   TEST_DURATION_MS,

@@ -1,10 +1,10 @@
 import { getSpelling, listSpellings, type Kanji, type Word } from "../content";
-import { foldKatakana, listKanji } from "../japaneseText";
-import { listSameReadingKanji, type KanjiReadingIndex } from "../kanjiDistractors";
-import { listFullKunReadings } from "../kanjiReadings";
-import { DISTRACTOR_COUNT } from "../question";
+import { listSameReadingKanji, type KanjiReadingIndex } from "../questions/kanjiDistractors";
+import { DISTRACTOR_COUNT } from "../questions/question";
+import type { QuestionSource } from "../questions/wordQuestion";
 import { pickRandom, shuffleItems } from "../random";
-import type { QuestionSource } from "../wordQuestion";
+import { foldKatakana, listKanji } from "../text/japaneseText";
+import { listFullKunReadings } from "../text/kanjiReadings";
 
 /** A compound's replacement kanji is one of this many best matches. */
 const SHORTLIST_LENGTH = 3;

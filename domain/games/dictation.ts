@@ -1,5 +1,5 @@
 import { listForms, listReadings, listSpellings, type Word } from "../content";
-import { listParticleReadings } from "../readingEdits";
+import { listParticleReadings } from "../questions/readingEdits";
 import { gradeTypedAnswer } from "../typedAnswer";
 
 /** Speech recognizers write numbers in digits: 3つ for 三つ. */

@@ -1,9 +1,9 @@
 import type { Word } from "../content";
-import { createKanjiReadingIndex } from "../kanjiDistractors";
 import type { GameId } from "../learner";
-import type { Question } from "../question";
-import { joinSegmentText } from "../sentence";
-import type { QuestionSource } from "../wordQuestion";
+import { createKanjiReadingIndex } from "../questions/kanjiDistractors";
+import type { Question } from "../questions/question";
+import type { QuestionSource } from "../questions/wordQuestion";
+import { joinSegmentText } from "../text/sentence";
 import { listDictationForms } from "./dictation";
 import { buildKanjiPuzzle } from "./kanjiPuzzle";
 import { buildThrowQuestion } from "./rockPaperScissors";

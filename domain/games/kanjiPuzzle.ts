@@ -1,9 +1,9 @@
 import { getSpelling, listSpellings, type Word } from "../content";
-import { listKanji } from "../japaneseText";
-import { listSameReadingKanji, type KanjiReadingIndex } from "../kanjiDistractors";
-import { listFullKunReadings } from "../kanjiReadings";
+import { listSameReadingKanji, type KanjiReadingIndex } from "../questions/kanjiDistractors";
+import type { QuestionSource } from "../questions/wordQuestion";
 import { shuffleItems } from "../random";
-import type { QuestionSource } from "../wordQuestion";
+import { listKanji } from "../text/japaneseText";
+import { listFullKunReadings } from "../text/kanjiReadings";
 import { buildCharacterPuzzle, type TilePuzzle } from "./tilePuzzle";
 
 /**

@@ -1,7 +1,7 @@
 import type { Word } from "../content";
-import type { Question, QuestionOption } from "../question";
+import type { Question, QuestionOption } from "../questions/question";
+import { buildWordQuestion, type QuestionSource } from "../questions/wordQuestion";
 import { shuffleItems } from "../random";
-import { buildWordQuestion, type QuestionSource } from "../wordQuestion";
 
 /** The option at each index of a question is carried by the shape at that index. */
 const HAND_SHAPES = ["rock", "paper", "scissors"] as const;

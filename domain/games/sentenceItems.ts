@@ -1,6 +1,6 @@
 import type { Word } from "../content";
 import { shuffleItems, type Random } from "../random";
-import { joinSegmentText, listTargetSegments, parseSentence, type Phrase } from "../sentence";
+import { joinSegmentText, listTargetSegments, parseSentence, type Phrase } from "../text/sentence";
 import { shufflePuzzle, type TilePuzzle } from "./tilePuzzle";
 
 const TRAILING_PUNCTUATION_PATTERN = /[。、？！]+$/;

@@ -2,16 +2,16 @@ import { toKatakana } from "wanakana";
 
 import { LOOK_ALIKE_SETS } from "../beginner/kana";
 import { listForms, type Word } from "../content";
-import { foldKatakana } from "../japaneseText";
-import { shuffleItems } from "../random";
 import {
   CONSONANT_ROWS,
   listOtherMembers,
   listPhoneticEdits,
   VOICING_GROUPS,
   VOWEL_COLUMNS,
-} from "../readingEdits";
-import type { QuestionSource } from "../wordQuestion";
+} from "../questions/readingEdits";
+import type { QuestionSource } from "../questions/wordQuestion";
+import { shuffleItems } from "../random";
+import { foldKatakana } from "../text/japaneseText";
 import { buildCharacterPuzzle, type TilePuzzle } from "./tilePuzzle";
 
 const SIZE_GROUPS = ["やゃ", "ゆゅ", "よょ", "つっ"];

@@ -1,5 +1,5 @@
 import { shuffleItems, type Random } from "../random";
-import type { Phrase } from "../sentence";
+import type { Phrase } from "../text/sentence";
 
 const SMALL_BANK = { tileCount: 8, columnCount: 4, minDistractorCount: 3 };
 const LARGE_BANK = { columnCount: 5, minDistractorCount: 2 };

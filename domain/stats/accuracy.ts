@@ -1,7 +1,7 @@
 import type { TotalsByDate } from "../dailyTotals";
 import type { DailyTotal } from "../learner";
-import { addDays, listDates, type LocalDate } from "../localDate";
 import { sumBy, toPercent } from "../math";
+import { addDays, listDates, type LocalDate } from "../time/localDate";
 
 /** `percent` is null when there were no answers, which is not the same as 0. */
 type Accuracy = { percent: number | null; answerCount: number };

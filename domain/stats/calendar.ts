@@ -1,5 +1,5 @@
-import { addDays, countDaysBetween, listDates, type LocalDate } from "../localDate";
 import type { Locale } from "../locale";
+import { addDays, countDaysBetween, listDates, type LocalDate } from "../time/localDate";
 
 const DAYS_PER_WEEK = 7;
 

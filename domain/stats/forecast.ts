@@ -1,5 +1,5 @@
 import type { WordProgress } from "../learner";
-import { addDays, listDates, parseLocalDate, type LocalDate } from "../localDate";
+import { addDays, listDates, parseLocalDate, type LocalDate } from "../time/localDate";
 
 export const FORECAST_DAY_COUNT = 14;
 

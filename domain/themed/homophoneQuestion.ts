@@ -1,9 +1,14 @@
 import type { Word } from "../content";
-import { DISTRACTOR_COUNT, type Question } from "../question";
+import { DISTRACTOR_COUNT, type Question } from "../questions/question";
+import { listDistinctHomophones, selectDistractors } from "../questions/wordDistractors";
+import { createWordOptions, getSpellingText, type QuestionSource } from "../questions/wordQuestion";
 import { shuffleItems } from "../random";
-import { joinSegmentReadings, listTargetSegments, parseSentence, replaceTarget } from "../sentence";
-import { listDistinctHomophones, selectDistractors } from "../wordDistractors";
-import { createWordOptions, getSpellingText, type QuestionSource } from "../wordQuestion";
+import {
+  joinSegmentReadings,
+  listTargetSegments,
+  parseSentence,
+  replaceTarget,
+} from "../text/sentence";
 
 /**
  * Asks for the spelling of `word`, which its sentence gives in kana. The translation is part of the

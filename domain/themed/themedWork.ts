@@ -1,9 +1,9 @@
 import { startOfDay } from "date-fns/startOfDay";
 
 import type { ProgressByWordId } from "../learner";
-import { toLocalDate } from "../localDate";
 import { listDueWordIds } from "../scheduling";
 import { ROUND_SIZES, type Activity } from "../studySession";
+import { toLocalDate } from "../time/localDate";
 
 const NEW_WORDS_PER_DAY = 10;
 

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import type { SyncResponse } from "../../api/schema.generated";
 import { readSnapshotWords } from "../../dev/node/contentSnapshot";
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import { getButton, openTab, readServerData, signInAs } from "../support/app";
 import { completeRound } from "../support/study";
 import { defineScreenshots } from "./capture";

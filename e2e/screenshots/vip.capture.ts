@@ -1,5 +1,5 @@
 import type { ForestId } from "../../domain/content";
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { API_URL } from "../playwright.config";
 import { getButton, signInAs } from "../support/app";
 import { getForestCard, openForestCard, pressCardButton } from "../support/vip";

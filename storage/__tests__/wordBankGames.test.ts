@@ -11,7 +11,7 @@ import { resolveThrow } from "../../domain/games/rockPaperScissors";
 import { WORD_REQUIREMENTS } from "../../domain/games/round";
 import { isCorrectArrangement } from "../../domain/games/tilePuzzle";
 import { GAME_IDS, type GameId } from "../../domain/learner";
-import { joinSegmentText, parseSentence, replaceTarget } from "../../domain/sentence";
+import { joinSegmentText, parseSentence, replaceTarget } from "../../domain/text/sentence";
 import { groupIntoTrees } from "../../domain/tree";
 import { readWordIdsByRequirement } from "../content/gameWords";
 import { readStudyMaterial, type StudyMaterial } from "../content/studyMaterial";

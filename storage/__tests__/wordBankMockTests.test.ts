@@ -6,7 +6,7 @@ import { createSeededRandom } from "../../dev/seededRandom";
 import { JLPT_LEVELS, listReadings, listSpellings, type Word } from "../../domain/content";
 import { buildTestItems, type TestMaterial } from "../../domain/exam/generation";
 import { ITEM_TYPES, type TestItem } from "../../domain/exam/testItem";
-import { GAP_TEXT } from "../../domain/sentence";
+import { GAP_TEXT } from "../../domain/text/sentence";
 import type { SqlDatabase } from "../../services/sqlDatabase";
 import { readTestMaterial } from "../content/testMaterial";
 

@@ -6,8 +6,8 @@ import { createSeededRandom } from "../../dev/seededRandom";
 import { listForms, listReadings } from "../../domain/content";
 import { LOCALES } from "../../domain/locale";
 import { sumBy } from "../../domain/math";
+import { buildWordQuestion, QUESTION_MODES } from "../../domain/questions/wordQuestion";
 import { groupIntoTrees } from "../../domain/tree";
-import { buildWordQuestion, QUESTION_MODES } from "../../domain/wordQuestion";
 import { readStudyMaterial } from "../content/studyMaterial";
 
 async function buildAllQuestions(locale, modes) {

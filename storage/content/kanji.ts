@@ -1,5 +1,5 @@
 import type { Kanji } from "../../domain/content";
-import type { KanjiByCharacter } from "../../domain/readingEdits";
+import type { KanjiByCharacter } from "../../domain/questions/readingEdits";
 import type { SqlDatabase, SqlStatement } from "../../services/sqlDatabase";
 import { createPackStatement, type Pack } from "./packs";
 import { JSON_LIST, queryJson } from "./queryJson";

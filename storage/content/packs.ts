@@ -1,5 +1,5 @@
 import type { ExamItem, ForestId, JlptLevel, KanaItem, WordGroup } from "../../domain/content";
-import { listDiagnosisLevels } from "../../domain/diagnosisSampling";
+import { listDiagnosisLevels } from "../../domain/diagnosis/sampling";
 import type { Locale } from "../../domain/locale";
 import type { SqlDatabase, SqlStatement } from "../../services/sqlDatabase";
 import { queryJson } from "./queryJson";

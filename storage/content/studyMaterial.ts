@@ -1,8 +1,8 @@
 import type { BeginnerContent } from "../../domain/beginner/kana";
 import { getSpelling, type Word } from "../../domain/content";
-import { listKanji } from "../../domain/japaneseText";
-import type { KanjiByCharacter } from "../../domain/readingEdits";
+import type { KanjiByCharacter } from "../../domain/questions/readingEdits";
 import { isKanaItem, type StudyItem } from "../../domain/studyItem";
+import { listKanji } from "../../domain/text/japaneseText";
 import type { SqlDatabase } from "../../services/sqlDatabase";
 import { readBeginnerContent } from "./beginnerContent";
 import { readKanji } from "./kanji";

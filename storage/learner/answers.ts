@@ -1,7 +1,7 @@
-import { getUpdateTime } from "../../domain/clock";
 import type { ReviewMode, WordProgress } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
 import { applyAnswer, createDuePredicate, type Answer } from "../../domain/scheduling";
+import { getUpdateTime } from "../../domain/time/clock";
+import { toLocalDate } from "../../domain/time/localDate";
 import type { PendingAnswer } from "./deviceValues";
 import type { LearnerStore } from "./LearnerStore";
 

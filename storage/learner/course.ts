@@ -1,4 +1,4 @@
-import { toLocalDate } from "../../domain/localDate";
+import { toLocalDate } from "../../domain/time/localDate";
 import type { LearnerStore } from "./LearnerStore";
 
 /** Repeating a unit keeps its first completion date. */

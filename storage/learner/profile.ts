@@ -1,11 +1,9 @@
-import { getUpdateTime } from "../../domain/clock";
 import {
   createDefaultSettings,
   type Diagnosis,
   type Plan,
   type Settings,
 } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
 import type { Locale } from "../../domain/locale";
 import {
   appendWords,
@@ -15,6 +13,8 @@ import {
 } from "../../domain/personalForest";
 import { REVIEW_BUFFER_DAYS } from "../../domain/plan";
 import { ROUND_SIZES } from "../../domain/studySession";
+import { getUpdateTime } from "../../domain/time/clock";
+import { toLocalDate } from "../../domain/time/localDate";
 import type { LearnerStore } from "./LearnerStore";
 import { SINGLETON_KEY } from "./schemaCodecs";
 

@@ -1,5 +1,4 @@
 import type { RewardClaim } from "../../domain/learner";
-import { toLocalDate } from "../../domain/localDate";
 import type { Random } from "../../domain/random";
 import {
   CHECK_IN_FRUIT,
@@ -8,6 +7,7 @@ import {
   getChestState,
   getClaimKey,
 } from "../../domain/rewards";
+import { toLocalDate } from "../../domain/time/localDate";
 import type { LearnerStore } from "./LearnerStore";
 import { combineDailyTotals } from "./totals";
 

@@ -2,7 +2,7 @@ import { FakeServer } from "../../__tests__/support/FakeServer";
 import { createProgress, createWord, createWordIds, NOW } from "../../__tests__/support/fixtures";
 import { seedLearner, type LearnerSeed } from "../../__tests__/support/seedLearner";
 import { readSnapshotForest } from "../../dev/node/contentSnapshot";
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { flushBackgroundWork, launchRuntime } from "./launchRuntime";
 
 const WORD_IDS = createWordIds(500);

@@ -3,7 +3,7 @@ import { createWord, createWordIds, NOW } from "../../__tests__/support/fixtures
 import { seedLearner } from "../../__tests__/support/seedLearner";
 import type { TestDevice } from "../../__tests__/support/TestDevice";
 import { REQUEST_TIMEOUT_MS } from "../../api/client";
-import { DAY_MS } from "../../domain/duration";
+import { DAY_MS } from "../../domain/time/duration";
 import { readStrokes } from "../../storage/content/kanji";
 import { readWords } from "../../storage/content/words";
 import { flushBackgroundWork, launchRuntime, reviewWords } from "./launchRuntime";

@@ -1,6 +1,6 @@
 import { FakeServer } from "../../__tests__/support/FakeServer";
 import { createProgress, NOW, TODAY } from "../../__tests__/support/fixtures";
-import { DAY_MS, MINUTE_MS } from "../../domain/duration";
+import { DAY_MS, MINUTE_MS } from "../../domain/time/duration";
 import { launchRuntime, reviewWords } from "./launchRuntime";
 
 const YEAR_MS = 365 * DAY_MS;

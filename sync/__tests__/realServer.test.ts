@@ -5,7 +5,7 @@ import { join } from "node:path";
 import { createProgress } from "../../__tests__/support/fixtures";
 import { createMemoryStorage } from "../../dev/memoryStorage";
 import { openSqlJsDatabase } from "../../dev/node/sqlJsDatabase";
-import { MINUTE_MS, SECOND_MS } from "../../domain/duration";
+import { MINUTE_MS, SECOND_MS } from "../../domain/time/duration";
 import { prepareContentCache } from "../../storage/content/schema";
 import { readWords } from "../../storage/content/words";
 import { openLearnerStore } from "../../storage/learner/openLearnerStore";

@@ -1,6 +1,6 @@
 import { createErrorResponse, FakeServer } from "../../__tests__/support/FakeServer";
 import { NOW } from "../../__tests__/support/fixtures";
-import { HOUR_MS, SECOND_MS } from "../../domain/duration";
+import { HOUR_MS, SECOND_MS } from "../../domain/time/duration";
 import { SyncScheduler } from "../SyncScheduler";
 import { flushBackgroundWork, launchRuntime, reviewWords } from "./launchRuntime";
 

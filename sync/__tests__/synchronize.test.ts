@@ -11,8 +11,8 @@ import { populateLearner } from "../../dev/logins/populateLearner";
 import { N4_PROFILE } from "../../dev/logins/profiles";
 import { createSeededRandom } from "../../dev/seededRandom";
 import { calculateFruit } from "../../domain/dailyTotals";
-import { MINUTE_MS } from "../../domain/duration";
 import { listForestWordIds } from "../../domain/personalForest";
+import { MINUTE_MS } from "../../domain/time/duration";
 import {
   addWordsToForest,
   readPersonalForest,

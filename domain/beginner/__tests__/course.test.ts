@@ -1,7 +1,7 @@
 import { createProgress, indexByWordId, NOW, TODAY } from "../../../__tests__/support/fixtures";
-import { DAY_MS, HOUR_MS } from "../../duration";
 import type { WordProgress } from "../../learner";
 import { ROUND_SIZES } from "../../studySession";
+import { DAY_MS, HOUR_MS } from "../../time/duration";
 import { buildCourse, getItemKana, listItemIds, TRACK_IDS } from "../course";
 import {
   createUnitActivity,

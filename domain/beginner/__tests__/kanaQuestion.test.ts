@@ -1,10 +1,10 @@
 import { createProgress } from "../../../__tests__/support/fixtures";
 import { readSnapshotWords } from "../../../dev/node/contentSnapshot";
 import { createSeededRandom } from "../../../dev/seededRandom";
-import { buildItemQuestion, type ItemQuestionSource } from "../../itemQuestion";
-import { foldKatakana } from "../../japaneseText";
-import type { Question, QuestionText } from "../../question";
+import { buildItemQuestion, type ItemQuestionSource } from "../../questions/itemQuestion";
+import type { Question, QuestionText } from "../../questions/question";
 import type { StudyItem } from "../../studyItem";
+import { foldKatakana } from "../../text/japaneseText";
 import { buildCourse } from "../course";
 import { listKanaInText } from "../kana";
 import { CONTENT, findKana } from "./content";

@@ -1,5 +1,5 @@
 import { NOW } from "../../../__tests__/support/fixtures";
-import { DAY_MS, MINUTE_MS } from "../../duration";
+import { DAY_MS, MINUTE_MS } from "../../time/duration";
 import { advanceTimer, getRemainingMs } from "../attempt";
 
 const TIMER = { deadline: NOW + 15 * MINUTE_MS, lastSeenAt: NOW, clockOffsetMs: 0 };

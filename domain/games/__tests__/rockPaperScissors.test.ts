@@ -1,4 +1,4 @@
-import type { Question } from "../../question";
+import type { Question } from "../../questions/question";
 import { resolveThrow } from "../rockPaperScissors";
 
 function createQuestion(correctIndex: number): Question {

@@ -5,7 +5,7 @@ import {
   NOW,
 } from "../../../__tests__/support/fixtures";
 import { createSeededRandom } from "../../../dev/seededRandom";
-import { DAY_MS } from "../../duration";
+import { DAY_MS } from "../../time/duration";
 import { countMissingWords, rateScore, selectRoundWordIds } from "../round";
 
 const dueIds = createWordIds(4);

@@ -7,7 +7,7 @@ import {
   TODAY,
 } from "../../../__tests__/support/fixtures";
 import { planDailyWork } from "../../dailyWork";
-import { addDays } from "../../localDate";
+import { addDays } from "../../time/localDate";
 import { getPlanStatus } from "../planStatus";
 
 test.each([

@@ -5,8 +5,8 @@ import {
   NOW,
   TODAY,
 } from "../../../__tests__/support/fixtures";
-import { DAY_MS } from "../../duration";
 import type { WordProgress } from "../../learner";
+import { DAY_MS } from "../../time/duration";
 import { planThemedWork } from "../themedWork";
 
 const WORD_IDS = createWordIds(30);

@@ -3,8 +3,8 @@ import { listAllWords } from "../../../dev/node/answerKey";
 import { readSnapshotForest } from "../../../dev/node/contentSnapshot";
 import { createSeededRandom } from "../../../dev/seededRandom";
 import { listSpellings, type ThemedForestId } from "../../content";
-import { listKanji } from "../../japaneseText";
-import { joinSegmentText, listTargetSegments } from "../../sentence";
+import { listKanji } from "../../text/japaneseText";
+import { joinSegmentText, listTargetSegments } from "../../text/sentence";
 import { listGroupWordIds, selectRoundGroups } from "../groups";
 import { buildHomophoneQuestion } from "../homophoneQuestion";
 

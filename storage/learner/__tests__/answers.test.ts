@@ -1,6 +1,6 @@
 import { createProgress, NOW } from "../../../__tests__/support/fixtures";
 import { createMemoryStorage } from "../../../dev/memoryStorage";
-import { DAY_MS } from "../../../domain/duration";
+import { DAY_MS } from "../../../domain/time/duration";
 import { commitPendingAnswer, recordAnswer } from "../answers";
 import { openLearnerStore } from "../openLearnerStore";
 

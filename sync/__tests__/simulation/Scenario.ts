@@ -3,8 +3,8 @@ import { randomUUID } from "node:crypto";
 import { startOfDay } from "date-fns/startOfDay";
 
 import type { RECORD_KINDS } from "../../../__tests__/support/syncedRecords";
-import { DAY_MS } from "../../../domain/duration";
 import type { GameId } from "../../../domain/learner";
+import { DAY_MS } from "../../../domain/time/duration";
 import type { ServerCluster } from "./ServerCluster";
 
 /** Longer than any scenario, so that its true times are in the servers' past. */

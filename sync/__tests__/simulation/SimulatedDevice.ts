@@ -1,8 +1,8 @@
 import { FaultyStorage } from "../../../__tests__/support/FaultyStorage";
 import { ConnectionError, hasErrorCode } from "../../../api/errors";
 import type { Session } from "../../../api/schema.generated";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../domain/duration";
 import { pickRandom, type Random } from "../../../domain/random";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "../../../domain/time/duration";
 import type { LearnerStore } from "../../../storage/learner/LearnerStore";
 import { openLearnerStore } from "../../../storage/learner/openLearnerStore";
 import { createLearnerApi } from "../../learnerApi";

@@ -6,9 +6,9 @@ import {
 } from "../../../__tests__/support/syncedRecords";
 import type { AccountExport } from "../../../api/schema.generated";
 import { addEventsToTotals, calculateFruit } from "../../../domain/dailyTotals";
-import { MINUTE_MS } from "../../../domain/duration";
-import { toLocalDate } from "../../../domain/localDate";
 import { sumBy } from "../../../domain/math";
+import { MINUTE_MS } from "../../../domain/time/duration";
+import { toLocalDate } from "../../../domain/time/localDate";
 import type { Scenario } from "./Scenario";
 import type { SimulatedDevice } from "./SimulatedDevice";
 

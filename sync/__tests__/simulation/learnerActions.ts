@@ -3,9 +3,9 @@ import { randomUUID } from "node:crypto";
 
 import { createPlan, createWordIds } from "../../../__tests__/support/fixtures";
 import { GAME_IDS, REVIEW_MODES } from "../../../domain/learner";
-import { toLocalDate } from "../../../domain/localDate";
 import { LOCALES } from "../../../domain/locale";
 import { pickRandom } from "../../../domain/random";
+import { toLocalDate } from "../../../domain/time/localDate";
 import {
   commitPendingAnswer,
   discardPendingAnswer,

@@ -1,7 +1,7 @@
 import { readBody } from "../../../api/client";
 import { createSeededRandom } from "../../../dev/seededRandom";
-import { HOUR_MS, MINUTE_MS } from "../../../domain/duration";
 import { pickRandom } from "../../../domain/random";
+import { HOUR_MS, MINUTE_MS } from "../../../domain/time/duration";
 import {
   expectConvergence,
   expectEventsCountedOnce,

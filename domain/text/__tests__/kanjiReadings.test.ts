@@ -1,4 +1,4 @@
-import type { Kanji } from "../content";
+import type { Kanji } from "../../content";
 import { findNativeReadings, formatKunReadings } from "../kanjiReadings";
 
 const KANJI: Kanji = {

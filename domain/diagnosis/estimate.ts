@@ -1,7 +1,7 @@
-import type { JlptLevel } from "./content";
-import type { DiagnosisAnswer, LevelWordIds } from "./diagnosisSampling";
-import type { Diagnosis } from "./learner";
-import { sumBy } from "./math";
+import type { JlptLevel } from "../content";
+import type { Diagnosis } from "../learner";
+import { sumBy } from "../math";
+import type { DiagnosisAnswer, LevelWordIds } from "./sampling";
 
 /** From −6 to 6 in steps of 0.25. */
 const ABILITY_GRID = Array.from({ length: 49 }, (_, index) => -6 + index * 0.25);

@@ -1,5 +1,6 @@
-import { formatMeanings, getSpelling, listReadings, type Word } from "./content";
-import type { WordProgress } from "./learner";
+import { formatMeanings, getSpelling, listReadings, type Word } from "../content";
+import type { WordProgress } from "../learner";
+import { shuffleItems, type Random } from "../random";
 import { createPhoneticDistractors } from "./phoneticDistractors";
 import {
   DISTRACTOR_COUNT,
@@ -7,7 +8,6 @@ import {
   type QuestionOption,
   type QuestionText,
 } from "./question";
-import { shuffleItems, type Random } from "./random";
 import { listParticleReadings, type KanjiByCharacter } from "./readingEdits";
 import { selectDistractors } from "./wordDistractors";
 

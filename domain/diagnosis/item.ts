@@ -1,8 +1,8 @@
-import type { JlptLevel, Word } from "./content";
-import { selectDiagnosisWordId, type DiagnosisAnswer } from "./diagnosisSampling";
-import type { Question } from "./question";
-import type { Random } from "./random";
-import { buildWordQuestion } from "./wordQuestion";
+import type { JlptLevel, Word } from "../content";
+import type { Question } from "../questions/question";
+import { buildWordQuestion } from "../questions/wordQuestion";
+import type { Random } from "../random";
+import { selectDiagnosisWordId, type DiagnosisAnswer } from "./sampling";
 
 /** The words of a level, commonest first. */
 export type LevelWords = { level: JlptLevel; words: Word[] };

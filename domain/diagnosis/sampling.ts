@@ -1,5 +1,5 @@
-import { JLPT_LEVELS, type JlptLevel } from "./content";
-import { pickRandom, type Random } from "./random";
+import { JLPT_LEVELS, type JlptLevel } from "../content";
+import { pickRandom, type Random } from "../random";
 
 export const DIAGNOSIS_ITEM_COUNT = 60;
 

@@ -1,8 +1,8 @@
-import { createProgress, createWord } from "../../__tests__/support/fixtures";
-import { listAllWords } from "../../dev/node/answerKey";
-import { readSnapshotKanji, readSnapshotWords } from "../../dev/node/contentSnapshot";
-import { createSeededRandom } from "../../dev/seededRandom";
-import { LOCALES } from "../locale";
+import { createProgress, createWord } from "../../../__tests__/support/fixtures";
+import { listAllWords } from "../../../dev/node/answerKey";
+import { readSnapshotKanji, readSnapshotWords } from "../../../dev/node/contentSnapshot";
+import { createSeededRandom } from "../../../dev/seededRandom";
+import { LOCALES } from "../../locale";
 import { buildScheduledQuestion, buildWordQuestion } from "../wordQuestion";
 
 const N5_WORDS = readSnapshotWords("N5");

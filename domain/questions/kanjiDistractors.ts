@@ -1,5 +1,5 @@
-import { JLPT_LEVELS, listSpellings, type Kanji, type Word } from "./content";
-import { foldKatakana } from "./japaneseText";
+import { JLPT_LEVELS, listSpellings, type Kanji, type Word } from "../content";
+import { foldKatakana } from "../text/japaneseText";
 
 export type KanjiReadingIndex = {
   readingsByCharacter: ReadonlyMap<string, string[]>;

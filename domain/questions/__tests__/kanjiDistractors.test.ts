@@ -1,5 +1,5 @@
-import { createWord } from "../../__tests__/support/fixtures";
-import { readSnapshotKanji } from "../../dev/node/contentSnapshot";
+import { createWord } from "../../../__tests__/support/fixtures";
+import { readSnapshotKanji } from "../../../dev/node/contentSnapshot";
 import { createKanjiReadingIndex, listSameReadingKanji } from "../kanjiDistractors";
 
 const readingIndex = createKanjiReadingIndex([...readSnapshotKanji().values()]);

@@ -1,5 +1,5 @@
-import type { Kanji, Word } from "./content";
-import { foldKatakana, KANJI_CLASS } from "./japaneseText";
+import type { Kanji, Word } from "../content";
+import { foldKatakana, KANJI_CLASS } from "../text/japaneseText";
 
 /** Replaces `reading.slice(start, end)` with `replacement`. */
 export type ReadingEdit = { start: number; end: number; replacement: string };

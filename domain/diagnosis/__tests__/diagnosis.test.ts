@@ -1,7 +1,7 @@
-import { createWordIds } from "../../__tests__/support/fixtures";
-import { createSeededRandom } from "../../dev/seededRandom";
-import { classifyLevelAsUnknown, classifyWords } from "../diagnosisEstimate";
-import { listDiagnosisLevels, selectDiagnosisWordId } from "../diagnosisSampling";
+import { createWordIds } from "../../../__tests__/support/fixtures";
+import { createSeededRandom } from "../../../dev/seededRandom";
+import { classifyLevelAsUnknown, classifyWords } from "../estimate";
+import { listDiagnosisLevels, selectDiagnosisWordId } from "../sampling";
 
 const LOWER = { level: "N5", wordIds: createWordIds(1000) };
 const TARGET = { level: "N4", wordIds: createWordIds(1000, 1001) };

@@ -1,6 +1,6 @@
-import type { KanaItem, Pronunciation } from "./content";
-import type { ReviewMode } from "./learner";
-import type { Phrase } from "./sentence";
+import type { KanaItem, Pronunciation } from "../content";
+import type { ReviewMode } from "../learner";
+import type { Phrase } from "../text/sentence";
 
 export const OPTION_COUNT = 4;
 export const DISTRACTOR_COUNT = OPTION_COUNT - 1;

@@ -1,10 +1,10 @@
-import { listKanaInText } from "./beginner/kana";
-import { buildKanaQuestion, type KanaQuestionSource } from "./beginner/kanaQuestion";
-import type { KanaItem, Word } from "./content";
-import type { WordProgress } from "./learner";
+import { listKanaInText } from "../beginner/kana";
+import { buildKanaQuestion, type KanaQuestionSource } from "../beginner/kanaQuestion";
+import type { KanaItem, Word } from "../content";
+import type { WordProgress } from "../learner";
+import { isKanaItem, type StudyItem } from "../studyItem";
+import { buildHomophoneQuestion } from "../themed/homophoneQuestion";
 import { OPTION_COUNT, type Question } from "./question";
-import { isKanaItem, type StudyItem } from "./studyItem";
-import { buildHomophoneQuestion } from "./themed/homophoneQuestion";
 import { buildScheduledQuestion, countAttempts, type QuestionSource } from "./wordQuestion";
 
 /** Leaves room for synonyms of the target, which cannot be distractors. */

@@ -1,7 +1,7 @@
-import { listReadings, type Word } from "./content";
-import { foldKatakana } from "./japaneseText";
+import { listReadings, type Word } from "../content";
+import { shuffleItems, type Random } from "../random";
+import { foldKatakana } from "../text/japaneseText";
 import { DISTRACTOR_COUNT } from "./question";
-import { shuffleItems, type Random } from "./random";
 import {
   listPhoneticEdits,
   listSubstitutionEdits,

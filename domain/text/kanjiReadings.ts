@@ -1,5 +1,5 @@
-import type { Kanji } from "./content";
-import type { Locale } from "./locale";
+import type { Kanji } from "../content";
+import type { Locale } from "../locale";
 
 type NativeLanguage = "korean" | "vietnamese" | "pinyin";
 

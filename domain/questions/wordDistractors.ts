@@ -5,9 +5,9 @@ import {
   removeMeaningNotes,
   type PartOfSpeech,
   type Word,
-} from "./content";
-import { foldKatakana } from "./japaneseText";
-import { iterateRandomly, type Random } from "./random";
+} from "../content";
+import { iterateRandomly, type Random } from "../random";
+import { foldKatakana } from "../text/japaneseText";
 
 const CONJUGATING_VERBS: PartOfSpeech[] = ["godan_verb", "ichidan_verb", "irregular_verb"];
 
