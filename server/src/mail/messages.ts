@@ -18,7 +18,7 @@ export const SIGN_IN_TEMPLATES: Record<Locale, CodeMessageTemplate> = {
   }),
   ko: (code, minutes) => ({
     subject: `Mebae 로그인 코드: ${code}`,
-    text: `Mebae에 아래 코드를 입력해 로그인하세요.\n\n${code}\n\n코드는 한 번만 사용할 수 있으며 ${minutes}분 후에 만료됩니다. 요청한 적이 없다면 이 메일을 무시하셔도 됩니다.`,
+    text: `Mebae에 아래 인증 코드를 입력해 로그인해 주세요.\n\n${code}\n\n코드는 한 번만 쓸 수 있고 ${minutes}분 뒤에 만료돼요. 요청한 적이 없다면 이 메일은 무시해 주세요.`,
   }),
   th: (code, minutes) => ({
     subject: `${code} คือรหัสเข้าสู่ระบบ Mebae ของคุณ`,
