@@ -1,3 +1,5 @@
+import { listKanji } from "./text/japaneseText";
+
 /** From easiest to hardest. */
 export const JLPT_LEVELS = ["N5", "N4", "N3", "N2", "N1"] as const;
 export type JlptLevel = (typeof JLPT_LEVELS)[number];
@@ -120,8 +122,10 @@ export function listForms(word: Word): string[] {
   return [...listSpellings(word), ...listReadings(word)];
 }
 
-export function formatMeanings(word: Pick<Word, "meanings">): string {
-  return word.meanings.join("; ");
+/** Chinese meanings take a full-width separator. */
+export function formatMeanings({ meanings }: Pick<Word, "meanings">): string {
+  const isChinese = meanings.some((meaning) => listKanji(meaning).length > 0);
+  return meanings.join(isChinese ? "；" : "; ");
 }
 
 /** Removes notes in parentheses: "to open (a door)" gives "to open". */

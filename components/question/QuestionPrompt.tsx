@@ -64,7 +64,7 @@ export function QuestionPrompt({
       <>
         <Instruction text={t(`study.prompts.${question.type}`)} />
         <Sentence phrases={question.sentence} size={26} underlinesTarget />
-        <Text testID="question-prompt" variant="subhead" color="foregroundMuted" isCentered>
+        <Text testID="question-prompt" variant="subhead" color="foregroundMuted">
           {question.prompt.text}
         </Text>
       </>

@@ -48,6 +48,7 @@ export function Text({
   const textStyle = useTextStyle(variant);
   return (
     <NativeText
+      lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={Type[variant].maxScale ?? DEFAULT_MAX_SCALE}
       style={[
         textStyle,

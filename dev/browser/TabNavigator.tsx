@@ -14,7 +14,10 @@ export function TabNavigator({ tabs, colors }: TabNavigatorProps): ReactElement 
     <Tabs
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => (
-        <View role="tablist" style={[styles.bar, { backgroundColor: colors.surface }]}>
+        <View
+          role="tablist"
+          style={[styles.bar, { backgroundColor: colors.surface, borderColor: colors.outline }]}
+        >
           {tabs.map(({ routeName, label, symbol }) => {
             const isSelected = state.routes[state.index]?.name === routeName;
             const color = isSelected ? "primary" : "foregroundMuted";
@@ -49,6 +52,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     paddingHorizontal: 8,
     borderRadius: Radius.pill,
+    borderWidth: StyleSheet.hairlineWidth,
     boxShadow: "0 2px 12px #0003",
   },
   tab: { flex: 1, height: 58, alignItems: "center", justifyContent: "center" },

@@ -1,4 +1,6 @@
-jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn(async () => ({})) }));
+jest.mock("expo-sqlite", () => ({
+  openDatabaseAsync: jest.fn(async () => ({ execAsync: jest.fn() })),
+}));
 
 function loadModules() {
   jest.resetModules();

@@ -46,7 +46,7 @@ function isValidOption({ type, prompt }, option, wordsByForm) {
     : [option.text, prompt.text];
   return wordsByForm
     .get(japanese)
-    .some((word) => meanings.split("; ").some((meaning) => word.meanings.includes(meaning)));
+    .some((word) => meanings.split(/; |；/).some((meaning) => word.meanings.includes(meaning)));
 }
 
 function calculateEditDistance(first, second) {
