@@ -7,14 +7,14 @@ import {
   pressButton,
   waitForSync,
 } from "../support/app";
-import { createProgress } from "../support/fixtures";
+import { createProgress, findCorrectCount } from "../support/fixtures";
 import { findN5Word, N5_WORDS } from "../support/seedLearner";
 import { answerQuestions } from "../support/study";
 
-/** The third question of a word is a listening question. */
 async function openListeningQuestion(playRecording: () => Promise<void>) {
+  const wordId = findN5Word("学校").id;
   const context = await createLearnerContext({
-    progress: [createProgress(findN5Word("学校").id, { correctCount: 2 })],
+    progress: [createProgress(wordId, { correctCount: findCorrectCount(wordId, "listening") })],
   });
   context.server.listWords = (level) =>
     level === "N5" ? N5_WORDS.map((word) => ({ ...word, audioUrl: `/audio/${word.id}.mp3` })) : [];

@@ -11,7 +11,7 @@ import {
   pressButton,
   waitForSync,
 } from "../support/app";
-import { createProgress, createWord } from "../support/fixtures";
+import { createProgress, createWord, findCorrectCount } from "../support/fixtures";
 import { findN5Word, N5_WORDS } from "../support/seedLearner";
 import { answerQuestions, chooseOption, completeLesson, findOption } from "../support/study";
 
@@ -61,6 +61,18 @@ describe("a second tap after 80 ms", () => {
   });
 });
 
+test("the first review of words that were planted together mixes the question modes", async () => {
+  const { account } = await startReview(
+    WORD_IDS.slice(0, 6).map((wordId) => createProgress(wordId, { stage: 1, correctCount: 1 }))
+  );
+
+  await answerQuestions(6);
+  await waitForSync();
+
+  const modes = new Set(account.events.list().map((event) => event.mode));
+  expect(modes).toEqual(new Set(["meaning", "reading", "text_fallback"]));
+});
+
 test("undo removes the answer with its event and its stage change", async () => {
   const { account } = await startReview([createProgress(SCHOOL.id)]);
   await chooseOption(false);
@@ -95,9 +107,17 @@ test("a wrong answer shows the word's card", async () => {
 describe("a typed reading", () => {
   const getField = () => screen.getByLabelText("Answer in kana or romaji");
   const startTypedReview = () =>
-    startReview([createProgress(SCHOOL.id, { stage: 4, correctCount: 4 })], {
-      typedReadingsOn: true,
-    });
+    startReview(
+      [
+        createProgress(SCHOOL.id, {
+          stage: 4,
+          correctCount: findCorrectCount(SCHOOL.id, "reading"),
+        }),
+      ],
+      {
+        typedReadingsOn: true,
+      }
+    );
 
   test.each(["", "gakk"])("of %j is asked again without a penalty", async (invalidInput) => {
     const { account } = await startTypedReview();

@@ -1,5 +1,6 @@
 import type { Word } from "../../domain/content";
 import type { MockTest, Plan, ReviewEvent, RewardClaim, WordProgress } from "../../domain/learner";
+import { selectQuestionMode, type QuestionMode } from "../../domain/questions/wordQuestion";
 import { DAY_MS } from "../../domain/time/duration";
 import { addDays, parseLocalDate } from "../../domain/time/localDate";
 
@@ -24,6 +25,11 @@ export function createProgress(
     updatedAt: NOW - 3 * DAY_MS,
     ...overrides,
   };
+}
+
+/** Returns a `correctCount` at which the next question of `wordId` has `mode`. */
+export function findCorrectCount(wordId: string, mode: QuestionMode): number {
+  return [3, 4, 5].find((correctCount) => selectQuestionMode(wordId, correctCount) === mode)!;
 }
 
 /** Returns `count` correct answers on `localDate`. */

@@ -52,19 +52,19 @@ function selectKanaDistractors(
 
 function selectForm(
   item: KanaItem,
-  attemptIndex: number,
+  rotationIndex: number,
   { drill, random }: KanaQuestionSource
 ): QuestionForm | undefined {
   if (item.kind === "combo") {
-    return drill ? "listening" : COMBO_FORMS[attemptIndex % COMBO_FORMS.length];
+    return drill ? "listening" : COMBO_FORMS[rotationIndex % COMBO_FORMS.length];
   }
-  return drill ? pickRandom(CHART_FORMS, random) : CHART_FORMS[attemptIndex % CHART_FORMS.length];
+  return drill ? pickRandom(CHART_FORMS, random) : CHART_FORMS[rotationIndex % CHART_FORMS.length];
 }
 
-/** Builds a four-option question. Without `source.drill`, the form rotates with `attemptIndex`. */
+/** Builds a four-option question. Without `source.drill`, the form rotates with `rotationIndex`. */
 export function buildKanaQuestion(
   item: KanaItem,
-  attemptIndex: number,
+  rotationIndex: number,
   source: KanaQuestionSource
 ): Question {
   const { kanaItems, isStarted, random, drill } = source;
@@ -90,7 +90,7 @@ export function buildKanaQuestion(
       options: buildOptions("char"),
     };
   }
-  const form = selectForm(item, attemptIndex, source);
+  const form = selectForm(item, rotationIndex, source);
   // Romaji hints on unstarted chart kana would identify the answer by elimination.
   const hasUnreadableOption = item.kind !== "combo" && distractors.some(({ id }) => !isStarted(id));
   if (form === "reading" || hasUnreadableOption) {

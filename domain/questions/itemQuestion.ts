@@ -5,7 +5,8 @@ import type { WordProgress } from "../learner";
 import { isKanaItem, type StudyItem } from "../studyItem";
 import { buildHomophoneQuestion } from "../themed/homophoneQuestion";
 import { OPTION_COUNT, type Question } from "./question";
-import { buildScheduledQuestion, countAttempts, type QuestionSource } from "./wordQuestion";
+import { countAttempts, getRotationIndex } from "./rotation";
+import { buildScheduledQuestion, type QuestionSource } from "./wordQuestion";
 
 /** Leaves room for synonyms of the target, which cannot be distractors. */
 const MIN_READABLE_POOL_SIZE = OPTION_COUNT + 2;
@@ -44,7 +45,8 @@ export function buildItemQuestion(
   typedReadingsOn: boolean
 ): Question {
   if (isKanaItem(item)) {
-    const question = buildKanaQuestion(item, countAttempts(progress), source);
+    const rotationIndex = getRotationIndex(item.id, countAttempts(progress));
+    const question = buildKanaQuestion(item, rotationIndex, source);
     // Hints on the distractors of a script pair would identify the answer by elimination.
     return source.drill === "scriptPair" ? question : addKanaHints(question, source);
   }

@@ -9,10 +9,11 @@ import {
   type QuestionText,
 } from "./question";
 import { listParticleReadings, type KanjiByCharacter } from "./readingEdits";
+import { countAttempts, getRotationIndex } from "./rotation";
 import { selectDistractors } from "./wordDistractors";
 
 export const QUESTION_MODES = ["meaning", "reading", "listening"] as const;
-type QuestionMode = (typeof QUESTION_MODES)[number];
+export type QuestionMode = (typeof QUESTION_MODES)[number];
 
 const MIN_TYPED_READING_STAGE = 4;
 
@@ -102,8 +103,10 @@ export function buildWordQuestion(
   return { wordId, type: "reading", mode, prompt: getSpellingText(word), options };
 }
 
-export function countAttempts(progress: WordProgress | undefined): number {
-  return progress ? progress.correctCount + progress.wrongCount : 0;
+export function selectQuestionMode(wordId: string, attemptCount: number): QuestionMode {
+  return (
+    QUESTION_MODES[getRotationIndex(wordId, attemptCount) % QUESTION_MODES.length] ?? "meaning"
+  );
 }
 
 /** Builds the word's next question. The mode rotates with every answer that is counted. */
@@ -114,7 +117,7 @@ export function buildScheduledQuestion(
   typedReadingsOn: boolean
 ): Question {
   const attemptIndex = countAttempts(progress);
-  const mode = QUESTION_MODES[attemptIndex % QUESTION_MODES.length] ?? "meaning";
+  const mode = selectQuestionMode(word.id, attemptIndex);
   const question = buildWordQuestion(word, mode, source, attemptIndex);
   if (
     question.type === "reading" &&

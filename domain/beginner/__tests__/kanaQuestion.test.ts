@@ -123,7 +123,9 @@ test("a combo quiz plays the word, offers its minimal contrasts and has a romaji
 });
 
 test("reviews of a kana rotate through reading, spelling and listening", () => {
-  expect(buildQuestions(findKana("は"), 3)).toMatchObject([
+  const reviews = buildQuestions(findKana("は"), 6).slice(1);
+  const startIndex = reviews.findIndex((question) => question.type === "reading");
+  expect(reviews.slice(startIndex, startIndex + 3)).toMatchObject([
     { type: "reading", mode: "reading" },
     { type: "romajiToKana", mode: "reading" },
     { type: "romajiToKana", mode: "listening", pronunciation: { kana: "ハ" } },

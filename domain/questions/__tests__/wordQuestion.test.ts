@@ -1,4 +1,4 @@
-import { createProgress, createWord } from "../../../__tests__/support/fixtures";
+import { createProgress, createWord, findCorrectCount } from "../../../__tests__/support/fixtures";
 import { listAllWords } from "../../../dev/node/answerKey";
 import { readSnapshotKanji, readSnapshotWords } from "../../../dev/node/contentSnapshot";
 import { createSeededRandom } from "../../../dev/seededRandom";
@@ -77,7 +77,9 @@ describe("a word's next question", () => {
     );
 
   test("rotates through the modes", () => {
-    expect([3, 4, 5, 6].map((correctCount) => buildQuestion({ correctCount }).mode)).toEqual([
+    const firstCount = findCorrectCount(word.id, "meaning");
+    const correctCounts = [0, 1, 2, 3].map((index) => firstCount + index);
+    expect(correctCounts.map((correctCount) => buildQuestion({ correctCount }).mode)).toEqual([
       "meaning",
       "reading",
       "listening",
@@ -86,8 +88,9 @@ describe("a word's next question", () => {
   });
 
   test("has other distractors after a miss", () => {
+    const correctCount = findCorrectCount(word.id, "listening");
     const options = [0, 1].flatMap(
-      (wrongCount) => buildQuestion({ correctCount: 2, wrongCount }).options
+      (wrongCount) => buildQuestion({ correctCount, wrongCount }).options
     );
     expect(new Set(listSpellings(options)).size).toBe(7);
   });
@@ -96,6 +99,7 @@ describe("a word's next question", () => {
     [3, "reading"],
     [4, "typedReading"],
   ])("at stage %i is %s when typed readings are on", (stage, expected) => {
-    expect(buildQuestion({ stage, correctCount: 4 }, true).type).toBe(expected);
+    const correctCount = findCorrectCount(word.id, "reading");
+    expect(buildQuestion({ stage, correctCount }, true).type).toBe(expected);
   });
 });
