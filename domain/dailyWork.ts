@@ -1,7 +1,7 @@
 import { startOfDay } from "date-fns/startOfDay";
 
 import type { Diagnosis, Plan, ProgressByWordId, Verification } from "./learner";
-import { calculatePace, REVIEW_BUFFER_DAYS, type Pace } from "./plan";
+import { calculatePace, isFinalWeek, type Pace } from "./plan";
 import { createDuePredicate, listDueWordIds } from "./scheduling";
 import type { Activity } from "./studySession";
 import { toLocalDate } from "./time/localDate";
@@ -62,9 +62,9 @@ function listVerificationWordIds(input: DailyWorkInput, { daysToExam }: Pace): s
     .slice(0, Math.max(0, MAX_VERIFICATIONS_PER_DAY - askedTodayCount));
 }
 
-function listExtraWordIds(input: DailyWorkInput, { daysToExam }: Pace): string[] {
+function listExtraWordIds(input: DailyWorkInput, pace: Pace): string[] {
   const { forestWordIds, progress, practiceTimes, isAvailable, now } = input;
-  if (daysToExam === null || daysToExam < 0 || daysToExam > REVIEW_BUFFER_DAYS) {
+  if (!isFinalWeek(pace)) {
     return [];
   }
   const startOfToday = startOfDay(now).getTime();

@@ -43,6 +43,11 @@ export function calculatePace(
   return { daysToExam, newPerDay, beyondPlanCount: Math.max(0, unstartedCount - capacity) };
 }
 
+/** Covers the review-only days and exam day. */
+export function isFinalWeek({ daysToExam }: Pace): boolean {
+  return daysToExam !== null && daysToExam >= 0 && daysToExam <= REVIEW_BUFFER_DAYS;
+}
+
 function findFirstSunday(year: number, month: "07" | "12"): LocalDate {
   const firstDay = `${year}-${month}-01`;
   return addDays(firstDay, (7 - new Date(firstDay).getUTCDay()) % 7);

@@ -6,6 +6,7 @@ import {
   killApp,
   launchApp,
   launchLearner,
+  navigateTo,
   pressButton,
   pressElement,
   waitForSync,
@@ -69,6 +70,34 @@ test("the final week offers no new words, and extra reviews that keep the schedu
   expect(screen.queryByRole("button", { name: /Extra review|Start today/ })).not.toBeOnTheScreen();
   expect(account.events.size).toBe(2);
   expect(account.progress.list()).toEqual(progress);
+});
+
+test("the forest explains why the final week has no new words", async () => {
+  await launchLearner({
+    plan: { examDate: addDays(TODAY, 7) },
+    forestWordIds: WORD_IDS.slice(0, 10),
+  });
+  expect(await screen.findByText("The last 7 days are for reviews only.")).toBeOnTheScreen();
+});
+
+test("the note after an absence omits the pace when no new words are planned", async () => {
+  await launchLearner({
+    plan: { startDate: "2026-12-01", examDate: addDays(TODAY, 2) },
+    progress: [createProgress(WORD_IDS[0]!)],
+    events: createEvents(addDays(TODAY, -3)),
+  });
+  expect(await screen.findByText("Welcome back!")).toBeOnTheScreen();
+  expect(screen.queryByText(/new words a day/i)).not.toBeOnTheScreen();
+});
+
+test("after exam day, the plan form preselects the next exam date", async () => {
+  const { account } = await launchLearner({ plan: { examDate: addDays(TODAY, -1) } });
+  await navigateTo("/plan/edit");
+
+  await pressButton("Save plan");
+  await waitForSync();
+
+  expect(account.plan?.examDate).toBe("2027-07-04");
 });
 
 test("after exam day, reviews continue and a card asks for the next goal", async () => {

@@ -33,18 +33,19 @@ export function AbsenceNotice({ plan, work }: AbsenceNoticeProps): ReactElement 
   }
   const pace = work.pace.newPerDay;
   const backlogCount = work.backlogWordIds.length;
+  const paceMessage =
+    pace === previousPace
+      ? t("forest.absence.samePace")
+      : t("forest.absence.changedPace", { previousPace, pace });
+  const reviewMessage =
+    backlogCount > 0
+      ? t("forest.absence.backlog", { reviewTarget: work.reviewTarget, backlogCount })
+      : t("forest.absence.noBacklog");
   return (
     <NoticeCard
       art={<CompanionArt companionId={companionId} width={NOTICE_ART_WIDTH} mood="happy" />}
       title={t("forest.absence.title")}
-      messages={[
-        pace === previousPace
-          ? t("forest.absence.samePace")
-          : t("forest.absence.changedPace", { previousPace, pace }),
-        backlogCount > 0
-          ? t("forest.absence.backlog", { reviewTarget: work.reviewTarget, backlogCount })
-          : t("forest.absence.noBacklog"),
-      ]}
+      messages={pace > 0 ? [paceMessage, reviewMessage] : [reviewMessage]}
       onDismiss={() => store.absenceDismissedOn.set(today)}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { isRequiredActivity, selectNextActivity } from "../../domain/dailyWork";
 import type { Plan } from "../../domain/learner";
+import { isFinalWeek, REVIEW_BUFFER_DAYS } from "../../domain/plan";
 import { getDailyStudyHref } from "../../hooks/navigation";
 import { useDailyWork } from "../../hooks/useDailyWork";
 import { usePersonalForestWordIds } from "../../hooks/useLearnerData";
@@ -62,6 +63,11 @@ function DailyPlan({ plan }: { plan: Plan }): ReactElement {
           }
         }
       >
+        {isFinalWeek(work.pace) && (
+          <Text variant="footnote" color="foregroundMuted">
+            {t("plan.bufferNote", { days: REVIEW_BUFFER_DAYS })}
+          </Text>
+        )}
         {beyondPlanCount > 0 && daysToExam !== null && daysToExam > 0 && (
           <Text variant="footnote" color="accent">
             {t("plan.beyondPlan", { count: beyondPlanCount })}

@@ -47,8 +47,9 @@ type PlanFormProps = {
 };
 
 function createDefaultValues(plan: Plan | undefined, today: LocalDate): PlanFormValues {
+  const isPlanCurrent = plan !== undefined && (plan.examDate === null || plan.examDate >= today);
   return {
-    examDate: plan ? plan.examDate : (suggestExamDates(today)[0] ?? null),
+    examDate: isPlanCurrent ? plan.examDate : (suggestExamDates(today)[0] ?? null),
     newPerDay: String(plan?.examDate === null ? plan.newPerDay : DEFAULT_NEW_PER_DAY),
     goalType: plan?.goalType ?? "pass",
     goalScore: String(plan?.goalScore ?? DEFAULT_GOAL_SCORE),
