@@ -1,3 +1,4 @@
+import type { Locale } from "../../domain/locale";
 import type { SqlDatabase } from "../../services/sqlDatabase";
 import { listInstalledPacks, readForestOutline, type Pack, type PackId } from "./packs";
 import { readWordIdsByPack } from "./words";
@@ -30,4 +31,8 @@ export async function readContentIndex(database: SqlDatabase): Promise<ContentIn
 
 export function isVipPack(packId: PackId): boolean {
   return packId.startsWith("forest:") && packId !== "forest:beginner";
+}
+
+export function hasFreePackInOtherLocale({ packs }: ContentIndex, locale: Locale): boolean {
+  return [...packs.values()].some((pack) => !isVipPack(pack.id) && pack.locale !== locale);
 }
