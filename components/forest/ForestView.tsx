@@ -69,6 +69,8 @@ export function ForestView({
   return (
     <View style={styles.container}>
       <LegendList
+        // The list sizes its container pool by its first data, so it remounts when the trees load.
+        key={trees.length > 0 ? "loaded" : "empty"}
         ref={listRef}
 
         style={styles.container}

@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { randomUUID } from "expo-crypto";
-import { LogBox } from "react-native";
 
 import { drawSecureRandom } from "../../services/secureRandom";
 import type { Services } from "../../services/Services";
@@ -11,16 +10,15 @@ import { audioFiles, audioPlayer } from "./audio";
 import { keepCoveredScreensLaidOut } from "./coveredScreens";
 import { DateTimePicker } from "./DateTimePicker";
 import { photoLibrary, sharing } from "./downloads";
+import { ignoreKeyboardPropErrors } from "./keyboardPropErrors";
 import { network } from "./network";
 import { reminders } from "./reminders";
 import { speechRecognizer, speechSynthesizer } from "./speech";
 import { TabNavigator } from "./TabNavigator";
 
-// The DOM build of Legend List passes the keyboard props of a ScrollView on to a <div>.
-LogBox.ignoreLogs([/keyboardDismissMode|keyboardShouldPersistTaps/]);
-
 export function createBrowserServices(): Services {
   keepCoveredScreensLaidOut();
+  ignoreKeyboardPropErrors();
   return {
     ...createStandIns(location.hostname),
     network,
