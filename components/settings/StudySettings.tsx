@@ -23,11 +23,13 @@ export function StudySettings(): ReactElement {
   const areMeaningsPending =
     isOffline && contentIndex && hasFreePackInOtherLocale(contentIndex, locale);
   return (
-    <Section title={t("settings.study")}>
+    <Section
+      title={t("settings.study")}
+      note={areMeaningsPending ? t("settings.meaningsPending") : undefined}
+    >
       <ListGroup>
         <ListRow
           label={t("settings.language")}
-          detail={areMeaningsPending ? t("settings.meaningsPending") : undefined}
           value={LOCALE_NAMES[locale]}
           onPress={() => router.navigate("/language")}
         />
