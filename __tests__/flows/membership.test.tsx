@@ -51,7 +51,20 @@ test("the offer links both legal pages", async () => {
   await pressButton("Terms of Use");
   await pressButton("Privacy Policy");
 
-  expect(openUrlSpy.mock.calls).toEqual([["http://localhost/terms"], ["http://localhost/privacy"]]);
+  expect(openUrlSpy.mock.calls).toEqual([
+    ["http://localhost/terms?locale=en"],
+    ["http://localhost/privacy?locale=en"],
+  ]);
+});
+
+test("a legal link passes the interface locale", async () => {
+  const openUrlSpy = jest.spyOn(Linking, "openURL");
+  await launchLearner({ settings: { uiLocale: "ko" } });
+  await navigateTo("/membership");
+
+  await pressButton("이용약관");
+
+  expect(openUrlSpy).toHaveBeenLastCalledWith("http://localhost/terms?locale=ko");
 });
 
 test("prices that fail to load can be requested again", async () => {

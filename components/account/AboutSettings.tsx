@@ -3,22 +3,21 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useServices } from "../../contexts/ServicesContext";
+import { useLegalLinks } from "../../hooks/useLegalLinks";
 import { Section } from "../card/Section";
 import { ListGroup } from "../list-group/ListGroup";
 import { ListRow } from "../list-group/ListRow";
-import { LEGAL_PAGES } from "../onboarding/LegalLinks";
 import { LinkRow } from "./LinkRow";
 
 export function AboutSettings(): ReactElement {
   const { t } = useTranslation();
-  const { apiBaseUrl } = useServices();
+  const legalLinks = useLegalLinks();
   return (
     <Section title={t("account.about")}>
       <ListGroup>
         <ListRow label={t("account.sources.title")} onPress={() => router.navigate("/sources")} />
-        {LEGAL_PAGES.map((page) => (
-          <LinkRow key={page} label={t(`onboarding.${page}`)} url={`${apiBaseUrl}/${page}`} />
+        {legalLinks.map(({ label, url }) => (
+          <LinkRow key={url} label={label} url={url} />
         ))}
         <ListRow label={t("account.version")} value={Constants.expoConfig?.version} />
       </ListGroup>

@@ -1,23 +1,19 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Linking, StyleSheet, View } from "react-native";
 
-import { useServices } from "../../contexts/ServicesContext";
+import { useLegalLinks } from "../../hooks/useLegalLinks";
 import { Button } from "../button/Button";
 
-export const LEGAL_PAGES = ["terms", "privacy"] as const;
-
 export function LegalLinks(): ReactElement {
-  const { t } = useTranslation();
-  const { apiBaseUrl } = useServices();
+  const legalLinks = useLegalLinks();
   return (
     <View style={styles.links}>
-      {LEGAL_PAGES.map((page) => (
+      {legalLinks.map(({ label, url }) => (
         <Button
-          key={page}
+          key={url}
           variant="plain"
-          label={t(`onboarding.${page}`)}
-          onPress={() => void Linking.openURL(`${apiBaseUrl}/${page}`)}
+          label={label}
+          onPress={() => void Linking.openURL(url)}
           style={styles.link}
         />
       ))}

@@ -1,54 +1,71 @@
 import escapeHtml from "escape-html";
 
-import type { Operator } from "../dependencies.ts";
-import { renderContactLink, renderPage } from "./layout.ts";
-
-const SUBSCRIPTION_NOTICE =
-  "<p>Deleting your account doesn't cancel VIP. Cancel it in your App Store or Google Play subscriptions, or the store will keep billing you.</p>";
+import {
+  getPageUrl,
+  type PageContext,
+  renderContactLink,
+  renderPage,
+  renderPageLink,
+} from "./layout.ts";
+import { PAGE_TEXTS } from "./texts/index.ts";
 
 function renderAlert(message: string | undefined): string {
   return message ? `<p role="alert">${escapeHtml(message)}</p>` : "";
 }
 
-export function renderEmailForm(operator: Operator, email = "", errorMessage?: string): string {
+export function renderEmailForm(
+  { locale, operator }: PageContext,
+  email = "",
+  errorMessage?: string
+): string {
+  const { title, subscriptionNotice, emailForm } = PAGE_TEXTS[locale].deletion;
   return renderPage(
-    "Delete your account",
-    `<p>This permanently deletes your Mebae account with your forests, answers, plan, rewards and scores. It can't be undone. We'll email you a code to confirm it's you.</p>
-    ${SUBSCRIPTION_NOTICE}
-    <form method="post" action="delete-account">
-      <label for="email">Email address</label>
+    { locale, path: "delete-account", title },
+    `<p>${emailForm.introduction}</p>
+    <p>${subscriptionNotice}</p>
+    <form method="post" action="${getPageUrl("delete-account", locale)}">
+      <label for="email">${emailForm.label}</label>
       <input id="email" name="email" type="email" autocomplete="email" value="${escapeHtml(email)}" required>
       ${renderAlert(errorMessage)}
-      <button>Email me a code</button>
+      <button>${emailForm.submitLabel}</button>
     </form>
-    <p>If you use Apple's Hide My Email, enter the address Apple made for Mebae. You can also delete your account in the app's Settings, or write to ${escapeHtml(operator.name)} at ${renderContactLink(operator)}.</p>`
+    <p>${emailForm.alternatives(escapeHtml(operator.name), renderContactLink(operator))}</p>`
   );
 }
 
-export function renderCodeForm(email: string, errorMessage?: string): string {
+export function renderCodeForm(
+  { locale }: PageContext,
+  email: string,
+  errorMessage?: string
+): string {
+  const { codeForm } = PAGE_TEXTS[locale].deletion;
   return renderPage(
-    "Check your email",
-    `<p>We sent a six-digit code to <strong>${escapeHtml(email)}</strong>.</p>
-    <form method="post" action="confirm-deletion">
+    { locale, path: "delete-account", title: codeForm.title },
+    `<p>${codeForm.introduction(`<strong>${escapeHtml(email)}</strong>`)}</p>
+    <form method="post" action="${getPageUrl("confirm-deletion", locale)}">
       <input name="email" type="hidden" value="${escapeHtml(email)}">
-      <label for="code">Code</label>
+      <label for="code">${codeForm.label}</label>
       <input id="code" name="code" inputmode="numeric" autocomplete="one-time-code" pattern="[0-9]{6}" required>
       ${renderAlert(errorMessage)}
-      <button>Delete my account for good</button>
+      <button>${codeForm.submitLabel}</button>
     </form>
-    <p><a href="delete-account">Get a new code</a></p>`
+    <p>${renderPageLink("delete-account", locale, codeForm.resendLabel)}</p>`
   );
 }
 
-export function renderDeletionResult(operator: Operator, wasDeleted: boolean): string {
+export function renderDeletionResult(
+  { locale, operator }: PageContext,
+  wasDeleted: boolean
+): string {
+  const { deleted, notFound, subscriptionNotice } = PAGE_TEXTS[locale].deletion;
   if (!wasDeleted) {
     return renderPage(
-      "No account found",
-      `<p>No Mebae account uses this address. If you sign in with Apple or Google, delete your account in the app's Settings, or write to ${renderContactLink(operator)}.</p>`
+      { locale, path: "delete-account", title: notFound.heading },
+      `<p>${notFound.body(renderContactLink(operator))}</p>`
     );
   }
   return renderPage(
-    "Your account has been deleted",
-    `<p>To remove the copy of your progress on your phone, uninstall Mebae.</p>${SUBSCRIPTION_NOTICE}`
+    { locale, path: "delete-account", title: deleted.heading },
+    `<p>${deleted.body}</p><p>${subscriptionNotice}</p>`
   );
 }

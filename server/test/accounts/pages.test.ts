@@ -1,11 +1,12 @@
-import { expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
+import { LOCALES } from "../../src/schemas.ts";
 import { getOutcome } from "../support/responses.ts";
 import { startTestServer } from "../support/server.ts";
 import { generateEmail, getWrongCode, receiveCode, verifyCode } from "../support/signIn.ts";
 
 const server = await startTestServer({
-  operator: { name: "Trees & <Words>", email: "help@example.com" },
+  operator: { name: "Trees & <Words>", email: "o'help@example.com" },
 });
 
 const submitForm = (path, fields) => server.client.post(path).type("form").send(fields);
@@ -15,14 +16,19 @@ async function receiveDeletionCode(email) {
   return server.inbox.getLatestMail(email).code;
 }
 
-test.each(["/privacy", "/terms", "/delete-account"])(
-  "%s names the operator, as escaped text",
-  async (path) => {
-    const { text } = await server.client.get(path).expect("Content-Type", /html/);
-    expect(text).toContain("Trees &amp; &lt;Words&gt;");
-    expect(text).toContain("mailto:help@example.com");
-  }
-);
+describe.each(LOCALES)("in %s", (locale) => {
+  test.each(["/privacy", "/terms", "/delete-account"])(
+    "%s names the operator, as escaped text",
+    async (path) => {
+      const { text } = await server.client
+        .get(path)
+        .query({ locale })
+        .expect("Content-Type", /html/);
+      expect(text).toContain("Trees &amp; &lt;Words&gt;");
+      expect(text).toContain("mailto:o&#39;help@example.com");
+    }
+  );
+});
 
 test("the deletion page deletes the account with the mailed code", async () => {
   const email = generateEmail();
@@ -40,7 +46,7 @@ test("a wrong code shows the form again and deletes nothing", async () => {
   const { client } = await server.createLearner({ email });
   const code = getWrongCode(await receiveDeletionCode(email));
   const response = await submitForm("/confirm-deletion", { email, code }).expect(400);
-  expect(response.text).toContain("Check the email and try again");
+  expect(response.text).toContain("Check the newest email");
   await client.get("/sync").expect(200);
 });
 
