@@ -27,7 +27,8 @@ test("a learner exports their data, then deletes the account from the server and
     headers: request.headers(),
   });
   expect(response.status()).toBe(401);
-  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toMatch(
-    /learner:|session/
-  );
+  // A 401 for a download in progress can show Welcome before the erasure has finished.
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toMatch(/learner:|session/);
 });
