@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Spacing } from "../../constants/Layout";
-import { formatMeanings } from "../../domain/content";
-import type { DictationAnswer } from "../../domain/games/dictation";
+import { formatMeanings, getSpelling } from "../../domain/content";
+import { getDictationHint, type DictationAnswer } from "../../domain/games/dictation";
 import { Button } from "../button/Button";
 import { AnswerOption, getGradedState } from "../question/AnswerOption";
 import { UnknownAnswerButton } from "../question/QuestionActions";
@@ -19,7 +19,7 @@ import { SpeechInput } from "./SpeechInput";
 
 type DictationBoardProps = { acceptedForms: string[]; turn: GameTurn };
 
-/** The text form gives the meaning, the kanji and the length of the reading, never the reading. */
+/** The text form gives the meaning, a hint and the length of the reading, never the reading. */
 export function DictationBoard({ acceptedForms, turn }: DictationBoardProps): ReactElement {
   const { t } = useTranslation();
   const [showsText, setShowsText] = useState(false);
@@ -34,7 +34,10 @@ export function DictationBoard({ acceptedForms, turn }: DictationBoardProps): Re
   const prompt =
     showsText || answer ? (
       <>
-        <PromptText translation={formatMeanings(word)} japanese={word.kanji} />
+        <PromptText
+          translation={formatMeanings(word)}
+          japanese={answer ? getSpelling(word) : getDictationHint(word)}
+        />
         <Text variant="footnote" color="foregroundMuted">
           {t("games.kanaCount", { count: word.kana.length })}
         </Text>

@@ -1,5 +1,6 @@
 // Solves game items from what the screen shows, by looking the prompt up in the word bank.
 import { formatMeanings, type Word } from "../../domain/content";
+import { getDictationHint } from "../../domain/games/dictation";
 import type { GameId } from "../../domain/learner";
 import type { Locale } from "../../domain/locale";
 import {
@@ -17,7 +18,8 @@ export function listPromptWords({ translation, japanese }: GamePrompt, locale: L
   return listAllWords(locale).filter(
     (word) =>
       word.exampleTranslation === translation ||
-      (formatMeanings(word) === translation && [word.kanji, word.kana].includes(japanese ?? null))
+      (formatMeanings(word) === translation &&
+        [word.kanji, word.kana, getDictationHint(word)].includes(japanese ?? null))
   );
 }
 

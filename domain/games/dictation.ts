@@ -13,6 +13,11 @@ const KANJI_NUMERALS = new Map([
 
 export type DictationAnswer = { text: string; isCorrect: boolean };
 
+/** Returns the kanji, or else the first kana with the rest masked, which tells けれど from しかし. */
+export function getDictationHint({ kanji, kana }: Word): string {
+  return kanji ?? (kana.length > 1 ? kana.charAt(0) : "").padEnd(kana.length, "○");
+}
+
 /** Includes the spellings of the homophones in `pool`, which sound alone cannot distinguish. */
 export function listDictationForms(word: Word, pool: readonly Word[]): string[] {
   const homophones = pool.filter((other) => listReadings(other).includes(word.kana));

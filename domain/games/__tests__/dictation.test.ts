@@ -1,7 +1,7 @@
 import { createWord } from "../../../__tests__/support/fixtures";
 import { listAllWords } from "../../../dev/node/answerKey";
 import { gradeTypedAnswer } from "../../typedAnswer";
-import { listDictationForms, selectSpokenAnswer } from "../dictation";
+import { getDictationHint, listDictationForms, selectSpokenAnswer } from "../dictation";
 
 const friend = createWord({
   id: "w00001",
@@ -61,4 +61,12 @@ test.each([
 ])("only a particle は is read as wa: %s for %s is %s", (input, spelling, expected) => {
   const word = listAllWords().find(({ kanji }) => kanji === spelling)!;
   expect(gradeTypedAnswer(input, listDictationForms(word, []))).toBe(expected);
+});
+
+test.each([
+  ["友達", "ともだち", "友達"],
+  [null, "けれど", "け○○"],
+  [null, "あ", "○"],
+])("the hint for the spelling %s with the reading %s is %s", (kanji, kana, expected) => {
+  expect(getDictationHint({ ...friend, kanji, kana })).toBe(expected);
 });
